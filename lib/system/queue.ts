@@ -1,0 +1,9 @@
+/** Runs jobs one at a time, in order. A job that fails does not stop the next. */
+export function createQueue(): <T>(job: () => T | Promise<T>) => Promise<T> {
+  let last: Promise<unknown> = Promise.resolve();
+  return (job) => {
+    const result = last.then(job);
+    last = result.catch(() => undefined);
+    return result;
+  };
+}
