@@ -17,7 +17,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['index.ts', '{app,components,lib,device,dev}/**/*.{ts,tsx}'],
+    files: ['index.ts', 'start.tsx', '{app,components,lib,device,dev}/**/*.{ts,tsx}'],
     ignores: ['**/__tests__/**'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
@@ -28,7 +28,7 @@ module.exports = defineConfig([
           zones: [
             { target: './lib', from: ['./app', './components', ...outside] },
             { target: './components', from: ['./app', ...outside] },
-            { target: './app', from: outside },
+            { target: ['./app', './start.tsx'], from: outside },
             { target: './device', from: ['./app', './components', './dev', './test', './bench'] },
             { target: './dev', from: ['./device'] },
             { target: './index.ts', from: ['./dev', './test', './bench'] },
@@ -38,7 +38,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['index.ts', '{app,components,device}/**/*.{ts,tsx}'],
+    files: ['index.ts', 'start.tsx', '{app,components,device}/**/*.{ts,tsx}'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['maplibre-gl*'] }] },
   },
   {

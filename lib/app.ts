@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
 import { createDownloads } from '@/lib/areas/downloads';
 import { createGrids } from '@/lib/elevation/grids';
 import { openFollower } from '@/lib/follow/follower';
@@ -28,6 +29,8 @@ export async function openApp(services: Services) {
     recordsInBackground: attendRecorder(core, recorder),
     follower,
     recentSearches,
+    /** The id of the flag that Navigate leads to. */
+    target: createStore<string | null>(() => null),
     transfer: createTransfer(context),
 
     /** Resolves once the fixes are in the journal, after which the system may end the app. */

@@ -21,7 +21,16 @@ export async function openCore(services: Services) {
     notices.attempt("Couldn't clear temporary files", services.files.remove(SCRATCH_FOLDER)),
   ]);
   const map = createMapControl(lastCamera, settings.getState().defaultSource);
-  return { services, keyValue, notices, library, settings, position, map, tools: createTools() };
+  return {
+    services,
+    keyValue,
+    notices,
+    library,
+    settings,
+    position,
+    map,
+    tools: createTools(library),
+  };
 }
 
 export type Core = Awaited<ReturnType<typeof openCore>>;

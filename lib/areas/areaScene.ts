@@ -4,11 +4,8 @@ import { toLonLat, type LonLat } from '@/lib/geo/sphere';
 import { feature, lineFeature, shapeSource, type ScenePart } from '@/lib/map/scene';
 import { MAP_COLORS } from '@/lib/theme/tokens';
 import type { Run } from '@/lib/tiles/tileSet';
-import type { AreaRequest } from './area';
 import type { Gap } from './coverage';
-import { exactBoxes } from './ground';
-
-type Shape = Pick<AreaRequest, 'bbox' | 'maxZoom' | 'strip'>;
+import { exactBoxes, type Shape } from './ground';
 
 /** The edges of a strip that have its tiles on one side only. */
 function stripEdges(runs: readonly Run[], z: number): LonLat[][] {

@@ -3,14 +3,13 @@ import type { Grids } from '@/lib/elevation/grids';
 import { fetchAreaFlags, fetchAreaTrails } from '@/lib/features/areaItems';
 import { stopIfCanceled } from '@/lib/system/attempts';
 import { StorageFullError } from '@/lib/storage/errors';
-import { EXTRAS, type AreaRequest, type Extra, type MapArea } from './area';
-import { squareKmOf } from './ground';
+import { EXTRAS, type Extra, type MapArea } from './area';
+import { squareKmOf, type Shape } from './ground';
 
 /** Beyond this, about 150 miles square, an area's flags and trails would swamp the phone. */
 const ITEMS_LIMIT_SQUARE_KM = 60_000;
 
-export const bringsItems = (request: Omit<AreaRequest, 'name' | 'source'>) =>
-  squareKmOf(request) <= ITEMS_LIMIT_SQUARE_KM;
+export const bringsItems = (shape: Shape) => squareKmOf(shape) <= ITEMS_LIMIT_SQUARE_KM;
 
 /** Fetches what an area is waiting for besides tiles. What fails to come is marked missing. */
 export async function downloadExtras(

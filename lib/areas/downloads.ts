@@ -11,13 +11,13 @@ import { createScheduler } from './scheduler';
 import { editIndex, tilesWhere } from './tileIndex';
 import { audit, recover, settleAll } from './upkeep';
 
-function newArea(request: AreaRequest): MapArea {
+function newArea(request: AreaRequest, createdAt: string): MapArea {
   const items = { state: bringsItems(request) ? 'waiting' : 'tooLarge', count: 0 } as const;
   return {
     ...request,
     id: newId(),
     minZoom: FIRST_ZOOM,
-    createdAt: nowIso(),
+    createdAt,
     state: 'queued',
     reason: null,
     tileCount: tileCountOf(request),
@@ -63,7 +63,8 @@ export function createDownloads(core: Core, grids: Grids) {
       library.change((draft) => {
         const refusal = requests.map(refusalOf).find(Boolean);
         if (refusal) throw new Error(refusal);
-        const areas = requests.map(newArea);
+        const now = nowIso();
+        const areas = requests.map((request) => newArea(request, now));
         areas.forEach(editIndex(library, draft).putArea);
         return areas;
       }),

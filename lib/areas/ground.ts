@@ -1,6 +1,6 @@
-import { contains, overlaps, unionOf, type Bbox } from '@/lib/geo/bbox';
+import { contains, unionOf, type Bbox } from '@/lib/geo/bbox';
 import { METERS_PER_DEGREE, RADIANS, type LatLon } from '@/lib/geo/sphere';
-import { US_BOXES } from '@/lib/geo/usExtent';
+import { reachesUs } from '@/lib/geo/usExtent';
 import {
   countTiles,
   countTilesIn,
@@ -14,7 +14,7 @@ import {
 import { formatNumber } from '@/lib/units/format';
 import { TILE_LIMIT, type Ground } from './area';
 
-type Shape = Pick<Ground, 'bbox' | 'maxZoom' | 'strip'>;
+export type Shape = Pick<Ground, 'bbox' | 'maxZoom' | 'strip'>;
 
 const tileSets = new Map<string, TileSet>();
 
@@ -29,7 +29,7 @@ export const tileCountOf = ({ bbox, maxZoom, strip }: Shape) =>
 
 /** Why this cannot be downloaded, in words for the user, or null if it can. */
 export function refusalOf(shape: Shape): string | null {
-  if (!US_BOXES.some((box) => overlaps(box, shape.bbox))) {
+  if (!reachesUs(shape.bbox)) {
     return 'This area is outside the United States, where there are no USGS maps.';
   }
   if (tileCountOf(shape) > TILE_LIMIT) {

@@ -3,9 +3,10 @@ import { mercatorX, mercatorY } from '@/lib/geo/mercator';
 import { samplesAlong } from '@/lib/geo/samples';
 import { METERS_PER_DEGREE, RADIANS, type LatLon } from '@/lib/geo/sphere';
 import { cutName, NAME_LIMIT } from '@/lib/storage/fields';
-import type { Run } from '@/lib/tiles/tileSet';
-import { TILE_LIMIT, type AreaRequest } from './area';
-import { exactBoxes, tileCountOf } from './ground';
+import type { MapSource } from '@/lib/tiles/mapSource';
+import { runBounds, type Run } from '@/lib/tiles/tileSet';
+import { TILE_LIMIT, type AreaRequest, type MaxZoom } from './area';
+import { tileCountOf, type Shape } from './ground';
 
 /** Samples are this share of the width apart, and each one's circle is half of that wider. */
 const SPACING = 0.125;
@@ -54,28 +55,32 @@ function extend(runs: Run[], run: Run) {
 export function stripsAlong(
   lines: readonly (readonly LatLon[])[],
   widthM: number,
-  { name, source, maxZoom }: Pick<AreaRequest, 'name' | 'source' | 'maxZoom'>,
-): (AreaRequest & { tileCount: number })[] {
+  maxZoom: MaxZoom,
+): Shape[] {
   const samples = samplesAlong(lines, widthM * SPACING);
   const radiusM = widthM * (1 + SPACING / 2);
 
   function section(index: number, count: number) {
     const [from, to] = [index, index + 1].map((at) => Math.floor((at * samples.length) / count));
     const strip = runsAround(samples.slice(from, to), radiusM, maxZoom);
-    const bbox = unionOf(exactBoxes({ bbox: [0, 0, 0, 0], maxZoom, strip }));
-    const number = count > 1 ? ` (${index + 1} of ${count})` : '';
-    const request = { source, maxZoom, bbox, strip };
-    return {
-      ...request,
-      name: cutName(name, NAME_LIMIT - number.length) + number,
-      tileCount: tileCountOf(request),
-    };
+    return { maxZoom, strip, bbox: unionOf(strip.map((run) => runBounds(run, maxZoom))) };
   }
 
   for (let count = 1; ;) {
     const sections = Array.from({ length: count }, (_, index) => section(index, count));
-    const largest = Math.max(...sections.map((each) => each.tileCount));
+    const largest = Math.max(...sections.map(tileCountOf));
     if (largest <= TILE_LIMIT) return sections;
     count = Math.ceil((count * largest) / TILE_LIMIT);
   }
 }
+
+/** Requests for the shapes under one name, as "Name (2 of 3)" when there are several. */
+export const numbered = (
+  shapes: readonly Shape[],
+  name: string,
+  source: MapSource,
+): AreaRequest[] =>
+  shapes.map((shape, index) => {
+    const number = shapes.length > 1 ? ` (${index + 1} of ${shapes.length})` : '';
+    return { ...shape, source, name: cutName(name, NAME_LIMIT - number.length) + number };
+  });

@@ -1,5 +1,5 @@
 import type { Units } from '@/lib/settings/settings';
-import { counted, formatDuration, formatNumber, LONG_UNIT } from '@/lib/units/format';
+import { counted, formatDuration, formatNumber, listed, LONG_UNIT } from '@/lib/units/format';
 import { missingExtras, missingTiles, type MapArea } from './area';
 import type { Gap } from './coverage';
 import type { DownloadsState } from './scheduler';
@@ -22,9 +22,17 @@ const REASONS: Record<NonNullable<MapArea['reason']>, string | null> = {
   error: "The map couldn't be saved",
 };
 
-/** "a", "a and b", "a, b and c". */
-const listed = (words: string[]) =>
-  [words.slice(0, -1).join(', '), ...words.slice(-1)].filter(Boolean).join(' and ');
+/** What a finished area holds. */
+export const contentsOf = ({ storedCount, flags, trails, elevations }: MapArea) =>
+  [
+    counted(storedCount, 'tile'),
+    flags.state === 'arrived' && counted(flags.count, 'flag'),
+    trails.state === 'arrived' && counted(trails.count, 'trail'),
+    elevations.state === 'arrived' && 'elevations',
+    flags.state === 'tooLarge' && 'too large for flags and trails',
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
 /** What stands between an area and being ready, a sentence each. */
 export function problemsOf(area: MapArea): string[] {

@@ -36,7 +36,7 @@ export interface Progress {
 
 /** Following a trail. It goes on without a screen, and after a restart. */
 export async function openFollower(core: Core, recorder: Recorder, grids: Heights) {
-  const { library, position, notices, services } = core;
+  const { library, position, notices, services, tools } = core;
   const goal = await openSavedValue(core, 'followed trail', goalSchema, null);
   const state = createStore<{ course: Course | null; progress: Progress | null }>(() => ({
     course: null,
@@ -76,7 +76,8 @@ export async function openFollower(core: Core, recorder: Recorder, grids: Height
 
   async function prepare(wanted: Goal | null) {
     state.setState({ course: null, progress: null });
-    if (!wanted) return;
+    if (!wanted) return tools.close('follow');
+    tools.open({ kind: 'follow' });
     const track = await trackOf(wanted).catch((error) =>
       notices.fail("Couldn't follow the trail", error),
     );

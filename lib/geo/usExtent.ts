@@ -1,4 +1,4 @@
-import { centerOf, contains, nearestIn, type Bbox } from './bbox';
+import { centerOf, contains, nearestIn, overlaps, type Bbox } from './bbox';
 import { distanceM, wrap180, type LatLon } from './sphere';
 
 export const US_BOXES: readonly Bbox[] = [
@@ -12,6 +12,8 @@ export const US_BOXES: readonly Bbox[] = [
 ];
 
 export const isInUs = (point: LatLon) => US_BOXES.some((box) => contains(box, point));
+
+export const reachesUs = (bbox: Bbox) => US_BOXES.some((box) => overlaps(box, bbox));
 
 export function nearestInUs(point: LatLon): LatLon {
   return US_BOXES.map((box) => {

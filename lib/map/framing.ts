@@ -11,7 +11,7 @@ export interface Covered {
 }
 
 /** A point, at a zoom or at the present one, or a box to fit. */
-export type Subject = { at: LatLon; zoom?: number } | { bbox: Bbox };
+export type Subject = { at: LatLon; zoom?: number; northUp?: boolean } | { bbox: Bbox };
 
 const MARGIN = 24;
 const SIDE_MARGIN = 68;
@@ -22,7 +22,11 @@ export function frame(view: Viewport, covered: Covered, subject: Subject): Camer
   const { at, zoom, bearing } =
     'bbox' in subject
       ? fit(view, covered, subject.bbox)
-      : { at: subject.at, zoom: subject.zoom ?? view.zoom, bearing: view.bearing };
+      : {
+          at: subject.at,
+          zoom: subject.zoom ?? view.zoom,
+          bearing: subject.northUp ? 0 : view.bearing,
+        };
   const lift = covered.bottom > 0 ? (covered.bottom - covered.top) / 2 : 0;
   const centered = { ...view, lat: at.lat, lon: at.lon, zoom, bearing };
   return {

@@ -63,6 +63,8 @@ export function createMapControl(lastCamera: StoreApi<Camera | null>, source: Ma
 
   function moveTo(to: Camera, durationMs = MOVE_MS) {
     heading = to;
+    // The scene has to suit the new view before a jump, or the old one asks for tiles there.
+    if (durationMs === 0) setView(to);
     state.setState({ move: { to, durationMs } });
   }
 
@@ -74,6 +76,13 @@ export function createMapControl(lastCamera: StoreApi<Camera | null>, source: Ma
     const { x, y } = toScreen(view, to);
     const far = Math.hypot(x, y) > 3 * view.height || Math.abs(to.zoom - view.zoom) > 3;
     moveTo(to, far ? 0 : durationMs);
+  }
+
+  /** Brings a point or a box into the uncovered part of the map and keeps it there. */
+  function show(next: Subject, durationMs?: number) {
+    subject = next;
+    state.setState({ following: false });
+    reframe(durationMs);
   }
 
   function setView(change: Partial<Viewport>) {
@@ -102,11 +111,20 @@ export function createMapControl(lastCamera: StoreApi<Camera | null>, source: Ma
     hasBeenPlaced: () => lastCamera.getState() !== null || state.getState().move !== null,
     setSource: (next: MapSource) => state.setState({ source: next }),
 
-    /** Brings a point or a box into the uncovered part of the map and keeps it there. */
-    show(next: Subject, durationMs?: number) {
-      subject = next;
-      state.setState({ following: false });
-      reframe(durationMs);
+    show,
+
+    /** Brings a point into view only if it is out of it. */
+    reveal(at: LatLon) {
+      const { view, covered } = state.getState();
+      const { x, y } = toScreen(view, at);
+      if (x < 0 || x > view.width || y < covered.top || y > view.height - covered.bottom)
+        show({ at });
+    },
+
+    /** Keeps the ground now in view in the middle of what a rising sheet leaves uncovered. */
+    keepInView(northUp = false) {
+      const at = subject && 'at' in subject ? subject.at : (heading ?? state.getState().view);
+      show({ at, northUp });
     },
 
     /** Centers on the user. The map follows until a gesture or `show` takes it elsewhere. */

@@ -1,40 +1,60 @@
 import { createStore } from 'zustand/vanilla';
+import type { LatLon } from '@/lib/geo/sphere';
 import type { Place } from '@/lib/search/placeSearch';
+import type { Library } from '@/lib/storage/library';
 
 /** A sheet, drawer or mode that is open over the map. */
 export type Tool =
-  | { kind: 'menu' }
-  | { kind: 'layers' }
-  | { kind: 'search' }
+  | { kind: 'menu' | 'layers' | 'search' | 'follow' | 'record' | 'measure' | 'plan' | 'download' }
   | { kind: 'place'; place: Place }
   | { kind: 'flag'; flagId: string }
-  | { kind: 'trail'; trailId: string }
-  | { kind: 'follow'; trailId: string }
-  | { kind: 'backtrack' }
-  | { kind: 'record' }
-  | { kind: 'measure' }
-  | { kind: 'plan' }
-  | { kind: 'download' }
+  | { kind: 'trail'; trailId: string; tappedAt?: LatLon }
+  | { kind: 'editTrail'; trailId: string; isNew?: boolean }
   | { kind: 'strip'; trailId: string };
 
 export type ToolKind = Tool['kind'];
 
+/** These hold the user's work. The rest are only being looked at. */
+const WORK_IN_HAND: ToolKind[] = [
+  'follow',
+  'measure',
+  'plan',
+  'download',
+  'strip',
+  'editTrail',
+  'record',
+];
+
 /** The open tools, topmost last. Those underneath keep their state, with their sheets hidden. */
-export function createTools() {
+export function createTools(library: Library) {
   const state = createStore<readonly Tool[]>(() => []);
-  const without = (...kinds: ToolKind[]) =>
-    state.getState().filter((tool) => !kinds.includes(tool.kind));
+  const isWork = (tool: Tool) => WORK_IN_HAND.includes(tool.kind);
+
+  function keep(test: (tool: Tool) => boolean, ...added: Tool[]) {
+    const kept = state.getState().filter(test);
+    if (added.length > 0 || kept.length < state.getState().length)
+      state.setState([...kept, ...added], true);
+  }
+
+  // A tool closes when the flag or trail that it shows is deleted.
+  library.state.subscribe(({ flags, trails }) =>
+    keep((tool) =>
+      Boolean(
+        'flagId' in tool
+          ? flags.get(tool.flagId)
+          : !('trailId' in tool) || trails.get(tool.trailId),
+      ),
+    ),
+  );
 
   return {
     state,
-    /** Opens on top, in place of whatever was only being looked at. Work in hand stays beneath. */
-    open: (tool: Tool) =>
-      state.setState(
-        [...without(tool.kind, 'menu', 'layers', 'search', 'place', 'flag', 'trail'), tool],
-        true,
-      ),
+    /** Opens on top, in place of whatever was only being looked at. */
+    open: (tool: Tool) => keep((other) => isWork(other) && other.kind !== tool.kind, tool),
     /** Opens on top of everything, so that closing it returns there. */
-    push: (tool: Tool) => state.setState([...without(tool.kind), tool], true),
-    close: (kind: ToolKind) => state.setState(without(kind), true),
+    push: (tool: Tool) => keep((other) => other.kind !== tool.kind, tool),
+    close: (kind: ToolKind) => keep((tool) => tool.kind !== kind),
+    /** At a tap on bare map: closes the topmost tool unless it holds work. */
+    putAway: () => keep((tool) => isWork(tool) || tool !== state.getState().at(-1)),
   };
 }

@@ -23,7 +23,7 @@ export const straightLeg = (from: LatLon, to: LatLon, kind: Leg['kind'] = 'strai
   unmarked: false,
 });
 
-export const lengthOf = ({ points }: Pick<Leg, 'points'>) =>
+export const lengthOf = ({ points }: { points: readonly LatLon[] }) =>
   points.reduce((sum, point, at) => sum + (at > 0 ? distanceM(points[at - 1], point) : 0), 0);
 
 /** One or more legs, each starting where the last ended. */

@@ -40,15 +40,15 @@ const ownUse = ({ typeId }: Trail): Use => ({
 
 /** Reads the trails that suit a way of travel, a slice at a time, and routes along them. */
 export async function buildRouter(
-  library: Library,
+  library: Pick<Library, 'track'>,
+  trails: readonly Trail[],
   { mode, ownTrails, within }: RouterOptions,
   signal: AbortSignal,
 ) {
-  await library.loaded;
   const lines = new LineIndex();
   const uses: Use[] = [];
   const pace = createPacer();
-  for (const trail of library.state.getState().trails.all()) {
+  for (const trail of trails) {
     if ((!ownTrails && !trail.survey) || !overlaps(trail.bbox, within)) continue;
     if (!(trail.survey ?? [ownUse(trail)]).some((use) => suits(mode, use))) continue;
     const track = await library.track(trail);
@@ -67,24 +67,41 @@ export async function buildRouter(
     return pass && pass.offM <= stop.reachM ? pass : null;
   }
 
+  function route(from: Stop, to: Stop): Leg {
+    const [start, end] = [snap(from), snap(to)];
+    const way = start && end && !to.straight && shortestWay(start.position, end.position);
+    if (!way)
+      return straightLeg(start ?? from, end ?? to, to.straight ? 'straight' : 'unconnected');
+    // Where two lines meet, both give the point.
+    const points = way
+      .map((position) => lines.pointAt(position))
+      .filter(
+        (point, at, all) =>
+          at === 0 || Math.abs(way[at] - way[at - 1]) === 1 || distanceM(all[at - 1], point) > 0.01,
+      );
+    const unmarked =
+      mode === 'bike' &&
+      way
+        .slice(1)
+        .some(
+          (position, at) =>
+            lines.lineAt(position) === lines.lineAt(way[at]) && !uses[lines.lineAt(position)].bike,
+        );
+    return { kind: 'trail', points, unmarked };
+  }
+
+  const legsTo = new WeakMap<Stop, { from: Stop; leg: Leg }>();
+
   return {
     isEmpty: uses.length === 0,
     /** Where a stop stands: on the nearest trail, if one is within its reach. */
     place: (stop: Stop): LatLon => snap(stop) ?? stop,
+    /** Remembered, so that moving one stop routes only its two legs again. */
     leg(from: Stop, to: Stop): Leg {
-      const [start, end] = [snap(from), snap(to)];
-      const way = start && end && !to.straight && shortestWay(start.position, end.position);
-      if (!way)
-        return straightLeg(start ?? from, end ?? to, to.straight ? 'straight' : 'unconnected');
-      const points = way
-        .map((position) => lines.pointAt(position))
-        .filter(
-          (point, at, all) =>
-            at === 0 || way[at] - way[at - 1] === 1 || distanceM(all[at - 1], point) > 0.01,
-        );
-      const unmarked =
-        mode === 'bike' && way.some((position) => !uses[lines.lineAt(position)].bike);
-      return { kind: 'trail', points, unmarked };
+      const known = legsTo.get(to);
+      const leg = known?.from === from ? known.leg : route(from, to);
+      legsTo.set(to, { from, leg });
+      return leg;
     },
   };
 }

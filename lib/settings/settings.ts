@@ -11,8 +11,7 @@ export const settingsSchema = z.object({
   hiddenTypeIds: z.array(z.string()).default([]),
   showAreaOutlines: z.boolean().default(true),
   showUtmGrid: z.boolean().default(false),
-  /** The first launch's two hints have been answered. */
-  welcomed: z.boolean().default(false),
+  answeredHints: z.array(z.string()).default([]),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -36,13 +36,12 @@ export interface FileStore {
   write(path: string, bytes: Uint8Array): Promise<void>;
   /** A kill or a full disk can leave a part of the bytes. */
   append(path: string, bytes: Uint8Array): Promise<void>;
-  /** Renames a file, replacing any at `to`. */
-  move(from: string, to: string): Promise<void>;
+
   /** Removes a file, or a folder with all that it holds. An absent one is no error. */
   remove(path: string): Promise<void>;
   /** Every file under a folder at any depth, by its full path. An absent folder has none. */
   list(folder: string): Promise<{ path: string; size: number }[]>;
-  openRead(path: string): Promise<ByteSource>;
+
   /** Starts an empty file. */
   openWrite(path: string): Promise<ByteSink>;
   freeBytes(): Promise<number>;

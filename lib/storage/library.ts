@@ -11,7 +11,7 @@ import type { KeyValueStore } from './keyValueStore';
 import { PagedTable, type Edits, type Row, type Table } from './pagedTable';
 import { openPageStore } from './pageStore';
 import { TABLES, type RowOf, type TableName } from './tables';
-import { encodeTrack, readTrack, TRACK_PREFIX, trackKeys } from './trackChunks';
+import { encodeTrack, readTrack, TRACK_PREFIX, trackKeys, type TrackRef } from './trackChunks';
 
 export type Tables = { [Name in TableName]: Table<RowOf<Name>> };
 
@@ -119,7 +119,7 @@ export async function openLibrary(keyValue: KeyValueStore, notices: Notices) {
      */
     change: <T>(edit: (draft: Draft) => T | Promise<T>) => inTurn(() => runChange(edit)),
     /** A removed trail's points stay until the next start, so putting it back undoes the removal. */
-    track: (trail: Trail) => readTrack(keyValue, trail),
+    track: (trail: TrackRef) => readTrack(keyValue, trail),
   };
 }
 

@@ -7,7 +7,9 @@ import { storable } from './values';
 
 export const TRACK_PREFIX = 'hachure/track/';
 
-export const trackKeys = ({ trackId, pointCount }: Trail) =>
+export type TrackRef = Pick<Trail, 'trackId' | 'pointCount' | 'name'>;
+
+export const trackKeys = ({ trackId, pointCount }: TrackRef) =>
   chunkNumbers(pointCount).map((number) => `${TRACK_PREFIX}${trackId}/${number}`);
 
 export async function encodeTrack(trail: Trail, track: Track, pace: Pace) {
@@ -15,7 +17,7 @@ export async function encodeTrack(trail: Trail, track: Track, pace: Pace) {
   return trackKeys(trail).map((key, at): [string, string] => [key, storable(chunks[at])]);
 }
 
-export async function readTrack(store: KeyValueStore, trail: Trail): Promise<Track> {
+export async function readTrack(store: KeyValueStore, trail: TrackRef): Promise<Track> {
   const track = await unpackTrack(await store.get(trackKeys(trail)));
   if (!track) throw new Error(`The saved points of “${trail.name}” are damaged`);
   return track;

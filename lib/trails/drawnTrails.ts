@@ -4,7 +4,6 @@ import type { LatLon } from '@/lib/geo/sphere';
 import type { Surroundings } from '@/lib/map/mapControl';
 import { metersPerPoint } from '@/lib/map/viewport';
 import type { Library } from '@/lib/storage/library';
-import { stopIfCanceled } from '@/lib/system/attempts';
 import { createPacer } from '@/lib/system/pacer';
 import { FINEST_M, sketchStrokes, strokesOf, type Stroke } from './sketch';
 import type { Trail } from './trail';
@@ -51,7 +50,7 @@ export function createTrailDrawer(library: Library) {
       drawn.push({ trail, strokes: fine ?? sketched(trail, zoom, pointM) });
       if (tooRough && !fine) rough.push(drawn[drawn.length - 1]);
       await pace();
-      stopIfCanceled(signal);
+      if (signal.aborted) return;
     }
     show([...drawn]);
 
@@ -61,7 +60,7 @@ export function createTrailDrawer(library: Library) {
       if (track) each.strokes = await strokesOf(track, FINEST_M, pace);
       if (detailed.size >= MOST_DETAILED) detailed.delete(detailed.keys().next().value as string);
       detailed.set(each.trail.trackId, each.strokes);
-      stopIfCanceled(signal);
+      if (signal.aborted) return;
     }
     if (rough.length > 0) show(drawn);
   };

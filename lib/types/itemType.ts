@@ -2,11 +2,14 @@ import { z } from 'zod';
 import { idField, nameField, timeField } from '@/lib/storage/fields';
 import type { Table } from '@/lib/storage/pagedTable';
 
+export const KINDS = ['flag', 'trail'] as const;
+export const KIND_NAMES = { flag: 'Flag', trail: 'Trail' };
+
 export const itemTypeSchema = z.object({
   id: idField,
   name: nameField,
   colour: z.string().regex(/^#[0-9A-F]{6}$/i),
-  kind: z.enum(['flag', 'trail']),
+  kind: z.enum(KINDS),
   editedAt: timeField.nullable(),
 });
 

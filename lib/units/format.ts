@@ -22,6 +22,10 @@ export function formatNumber(value: number, decimals = 0): string {
 export const counted = (count: number, noun: string) =>
   `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 
+/** "a", "a and b", "a, b and c". */
+export const listed = (words: string[]) =>
+  [words.slice(0, -1).join(', '), ...words.slice(-1)].filter(Boolean).join(' and ');
+
 export const SHORT_UNIT = {
   imperial: { name: 'ft', meters: METERS_PER_FOOT },
   metric: { name: 'm', meters: 1 },
@@ -64,10 +68,20 @@ export function formatDuration(ms: number | null): string {
   return `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
 }
 
+/** As a stopwatch shows it: "4:05", "1:04:05". */
+export function formatClock(ms: number): string {
+  const seconds = Math.floor(ms / 1000);
+  const parts = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60, seconds % 60];
+  return parts
+    .slice(parts[0] > 0 ? 0 : 1)
+    .map((part, at) => String(part).padStart(at > 0 ? 2 : 1, '0'))
+    .join(':');
+}
+
 export function formatBytes(bytes: number): string {
   const mb = bytes / 2 ** 20;
   if (mb >= 999.5) return `${formatNumber(mb / 1024, 1)} GB`;
-  if (mb >= 0.95) return `${formatNumber(mb, mb < 9.95 ? 1 : 0)} MB`;
+  if (mb >= 0.1 || mb === 0) return `${formatNumber(mb, mb > 0 && mb < 9.95 ? 1 : 0)} MB`;
   return `${Math.ceil(bytes / 1024)} KB`;
 }
 

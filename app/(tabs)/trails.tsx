@@ -1,0 +1,1 @@
+export { TrailsScreen as default } from '@/components/trails/TrailsScreen';

@@ -1,0 +1,1 @@
+export { FlagEditorScreen as default } from '@/components/flags/FlagEditorScreen';

@@ -1,0 +1,1 @@
+export { WhereAmIScreen as default } from '@/components/position/WhereAmIScreen';

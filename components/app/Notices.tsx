@@ -1,0 +1,108 @@
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { IconButton } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { LAYOUT, usePalette } from '@/components/ui/theme';
+import type { Notice } from '@/lib/system/notices';
+import { CORNER, FLOATING_SHADOW, SPACE, TARGET } from '@/lib/theme/tokens';
+import { useApp, useMapState } from './context';
+
+const SHOWN_MS = { plain: 3500, withAction: 10_000 };
+
+/** Clear of the tab bar or a screen's docked buttons, and on the map of the status strip too. */
+const CLEARANCE = { screen: 80, map: 132, recordingBar: 44 };
+
+export function Notices() {
+  const { notices, recorder } = useApp();
+  const shown = useStore(notices.state);
+  const recording = useStore(recorder.state, ({ status }) => status !== 'idle');
+  const overSheet = useMapState(({ covered, view }) =>
+    covered.bottom < view.height * 0.75 ? covered.bottom : 0,
+  );
+  const onMap = usePathname() === '/';
+  const usual =
+    useSafeAreaInsets().bottom +
+    (onMap ? CLEARANCE.map : CLEARANCE.screen) +
+    (recording ? CLEARANCE.recordingBar : 0);
+  return (
+    <View style={[styles.stack, { bottom: onMap && overSheet ? overSheet + SPACE.sm : usual }]}>
+      {shown.slice(-3).map((notice) => (
+        <Toast key={notice.text} notice={notice} />
+      ))}
+    </View>
+  );
+}
+
+function Toast({ notice }: { notice: Notice }) {
+  const { dismiss } = useApp().notices;
+  const palette = usePalette();
+  const { text, failure, action } = notice;
+  useEffect(() => {
+    if (notice.failure) return;
+    const timer = setTimeout(
+      () => dismiss(notice),
+      notice.action ? SHOWN_MS.withAction : SHOWN_MS.plain,
+    );
+    return () => clearTimeout(timer);
+  }, [notice, dismiss]);
+
+  const tone = failure ? 'danger' : 'page';
+  return (
+    <View
+      role={failure ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[
+        styles.toast,
+        { backgroundColor: failure ? palette.dangerWash : palette.ink },
+        !failure && !action && LAYOUT.untouchable,
+      ]}
+    >
+      {failure && <Icon name="alert-circle-outline" tone={tone} />}
+      <Text variant="small" tone={tone} style={styles.text} numberOfLines={4}>
+        {text}
+      </Text>
+      {action && (
+        <Tappable
+          style={styles.action}
+          onPress={() => {
+            dismiss(notice);
+            action.run();
+          }}
+        >
+          <Text tone="accentWash" bold>
+            {action.label}
+          </Text>
+        </Tappable>
+      )}
+      {failure && (
+        <IconButton icon="close" label="Dismiss" tone={tone} onPress={() => dismiss(notice)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: {
+    position: 'absolute',
+    left: SPACE.md,
+    right: SPACE.md,
+    gap: SPACE.sm,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.xs,
+    borderRadius: CORNER.control,
+    boxShadow: FLOATING_SHADOW,
+  },
+  text: { flex: 1, marginVertical: 14 },
+  action: { minHeight: TARGET.least, justifyContent: 'center', paddingHorizontal: SPACE.md },
+});

@@ -1,0 +1,83 @@
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useApp, useLibrary, useMapState } from '@/components/app/context';
+import { MapHandle } from '@/components/map/MapHandle';
+import { useTool } from '@/components/map/MapSheet';
+import type { MaxZoom } from '@/lib/areas/area';
+import { CORNERS, firstFrame, groundUnder, withCornerAt, type Frame } from '@/lib/areas/frame';
+import { fromScreen, toScreen } from '@/lib/map/viewport';
+import { FLOATING_SHADOW, MAP_COLORS } from '@/lib/theme/tokens';
+import { DownloadSheet } from './DownloadSheet';
+
+/** A rectangle that stays on the screen while the map moves under it, and can be reshaped. */
+export function DownloadTool() {
+  const { map } = useApp();
+  const { onTop } = useTool();
+  const areas = useLibrary('areas');
+  const view = useMapState((state) => state.view);
+  const covered = useMapState((state) => state.covered);
+  const [maxZoom, setMaxZoom] = useState<MaxZoom>(15);
+  const [dragged, setDragged] = useState<Frame>();
+
+  // The frame is fitted above the sheet as it opens. Raising it, or the keyboard, changes nothing.
+  const [room, setRoom] = useState(covered);
+  useEffect(() => {
+    map.keepInView(true);
+    let settling: ReturnType<typeof setTimeout> | undefined;
+    const stop = map.state.subscribe((state) => {
+      setRoom(state.covered);
+      if (state.covered.bottom > 0) settling ??= setTimeout(settle, 300);
+    });
+    function settle() {
+      clearTimeout(settling);
+      stop();
+      map.hold();
+    }
+    return settle;
+  }, [map]);
+
+  const frame = useMemo(() => dragged ?? firstFrame(view, room), [dragged, view, room]);
+  const shapes = useMemo(
+    () => [{ bbox: groundUnder(view, frame), maxZoom, strip: null }],
+    [view, frame, maxZoom],
+  );
+  let number = areas.size + 1;
+  while (areas.all().some(({ name }) => name === `Area ${number}`)) number++;
+
+  return (
+    <>
+      {onTop &&
+        CORNERS.map((corner) => (
+          <MapHandle
+            key={corner.name}
+            label={`${corner.name} corner`}
+            at={fromScreen(view, { x: frame[corner.x], y: frame[corner.y] })}
+            onDrag={(to) =>
+              setDragged(withCornerAt(frame, corner, toScreen(view, to), view, covered))
+            }
+          >
+            <View style={styles.corner} />
+          </MapHandle>
+        ))}
+      <DownloadSheet
+        title="Download area"
+        suggestedName={`Area ${number}`}
+        shapes={shapes}
+        maxZoom={maxZoom}
+        onMaxZoom={setMaxZoom}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    borderWidth: 4,
+    borderColor: MAP_COLORS.accent,
+    backgroundColor: MAP_COLORS.halo,
+    boxShadow: FLOATING_SHADOW,
+  },
+});
