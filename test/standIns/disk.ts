@@ -98,12 +98,7 @@ function mount(disk, run) {
       write({ adds: true, torn: () => extend(path, bytes.subarray(0, bytes.length >> 1)) });
       extend(path, bytes);
     },
-    async move(from, to) {
-      write({ adds: false });
-      if (!disk.files.has(from)) throw new Error(`No file at ${from}`);
-      disk.files.set(to, disk.files.get(from));
-      disk.files.delete(from);
-    },
+
     async remove(path) {
       alive();
       for (const each of disk.files.has(path) ? [path] : under(path)) {
@@ -115,11 +110,7 @@ function mount(disk, run) {
       alive();
       return under(folder).map((path) => ({ path, size: disk.files.get(path).length }));
     },
-    async openRead(path) {
-      alive();
-      if (!disk.files.has(path)) throw new Error(`No file at ${path}`);
-      return byteSource(disk.files.get(path));
-    },
+
     async openWrite(path) {
       await files.write(path, new Uint8Array(0));
       return { write: (bytes) => files.append(path, bytes), close: async () => {} };
