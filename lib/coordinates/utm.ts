@@ -1,6 +1,6 @@
 import proj4 from 'proj4';
 import { clamp } from '@/lib/geo/bbox';
-import type { LatLon } from '@/lib/geo/sphere';
+import { wrap360, type LatLon } from '@/lib/geo/sphere';
 
 export interface Utm {
   zone: number;
@@ -25,7 +25,7 @@ function converter(zone: number, southern: boolean) {
 
 export const hasUtm = ({ lat }: LatLon) => lat >= -80 && lat <= 84;
 
-export const zoneOf = (lon: number) => clamp(Math.floor((lon + 180) / 6) + 1, 1, 60);
+export const zoneOf = (lon: number) => Math.floor(wrap360(lon + 180) / 6) + 1;
 
 /** The letter of an 8° band of latitude. N and later letters are north of the equator. */
 export const bandOf = (lat: number) =>

@@ -69,7 +69,7 @@ export function utmGridLines({ boxes, zoom }: Surroundings): Feature[] {
   for (const box of boxes) {
     const [south, north] = [Math.max(box[1], -80), Math.min(box[3], 84)];
     const spacingM = gridSpacingM(centerOf(box).lat, zoom);
-    for (let zone = zoneOf(box[0]); zone <= zoneOf(box[2]); zone++) {
+    for (let zone = zoneOf(box[0]); zone * 6 - 186 < box[2]; zone++) {
       const west = zone * 6 - 186;
       if (west >= box[0]) {
         const meridian = [south, north].map((lat) => toLonLat({ lat, lon: west }));

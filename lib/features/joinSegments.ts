@@ -62,11 +62,13 @@ function chainsOf(segments: TrailSegment[]): Way[][] {
   return chains;
 }
 
-/** The value that the most of the trail's points have. */
-function commonest<T>(segments: TrailSegment[], valueOf: (segment: TrailSegment) => T): T {
+/** The type that the most of the trail's points have. */
+function commonestType(segments: TrailSegment[]): string {
   const weight = (group: TrailSegment[]) =>
     group.reduce((sum, { paths }) => sum + paths.reduce((n, path) => n + path.length, 0), 0);
-  return [...groupBy(segments, valueOf)].sort((a, b) => weight(b[1]) - weight(a[1]))[0][0];
+  return [...groupBy(segments, ({ typeId }) => typeId)].sort(
+    (a, b) => weight(b[1]) - weight(a[1]),
+  )[0][0];
 }
 
 function join(segments: TrailSegment[], ways: Way[]): JoinedTrail {
@@ -87,8 +89,11 @@ function join(segments: TrailSegment[], ways: Way[]): JoinedTrail {
     return { id, first, last: points.length - 1, typeId, foot, bike };
   });
   return {
-    name: commonest(segments, (segment) => segment.name),
-    typeId: commonest(segments, (segment) => segment.typeId),
+    // The fullest spelling, whichever segments came first.
+    name: segments
+      .map(({ name }) => name)
+      .reduce((a, b) => (a && b && b.length > a.length ? b : a)),
+    typeId: commonestType(segments),
     survey,
     track,
   };

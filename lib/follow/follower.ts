@@ -38,6 +38,8 @@ export interface Progress {
 export async function openFollower(core: Core, recorder: Recorder, grids: Heights) {
   const { library, position, notices, services, tools } = core;
   const goal = await openSavedValue(core, 'followed trail', goalSchema, null);
+  // Saved, because with no screen Android starts the app afresh for each batch of fixes.
+  const alerted = await openSavedValue(core, 'off-trail alert', z.boolean(), false);
   const state = createStore<{ course: Course | null; progress: Progress | null }>(() => ({
     course: null,
     progress: null,
@@ -47,15 +49,16 @@ export async function openFollower(core: Core, recorder: Recorder, grids: Height
   let prepared: Promise<unknown>;
 
   function take(fix: Fix) {
-    const { course, progress: last } = state.getState();
+    const { course } = state.getState();
     if (!course || fix.t <= seenUntil) return;
     seenUntil = fix.t;
     const { alongM, direction, nearest } = locate(fix);
     const offM = distanceM(fix, nearest);
-    const offTrail = last?.offTrail
+    const offTrail = alerted.getState()
       ? offM > BACK_ON_TRAIL_M
       : offM - (fix.accuracyM ?? 0) > OFF_TRAIL_M;
-    if (offTrail && !last?.offTrail) services.system.vibrate();
+    if (offTrail && !alerted.getState()) services.system.vibrate();
+    alerted.setState(offTrail, true);
     const left = course.leftFrom(alongM, direction);
     state.setState({
       progress: { alongM, direction, ...left, from: fix, nearest, offM, offTrail },
@@ -99,6 +102,7 @@ export async function openFollower(core: Core, recorder: Recorder, grids: Height
     state,
     goal,
     start(wanted: Goal) {
+      alerted.setState(false, true);
       goal.setState(wanted, true);
       return prepared;
     },

@@ -30,11 +30,12 @@ export async function readFiles(files: readonly XmlFile[], onProgress: (share: n
   async function* counted(file: XmlFile) {
     for await (const chunk of file.chunks()) {
       onProgress((readBytes += chunk.length) / totalBytes);
-      yield chunk;
-      // Only now, since a large photo in a zip has been passed over by its first bytes.
       if (xmlBytes + file.size > XML_LIMIT_BYTES) {
+        // A large photo in a zip is passed over by its first bytes, and never gets past here.
+        yield chunk.subarray(0, 1000);
         throw new UnreadableFileError('It is over the limit of 64 MB of XML.');
       }
+      yield chunk;
     }
   }
 

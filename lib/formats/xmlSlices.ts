@@ -88,7 +88,7 @@ export async function* xmlSlices(pieces: AsyncIterable<string>): AsyncIterable<S
   let text = '';
   let root: string | null = null;
   let open: string[] = [];
-  let doublings = 0;
+  let [sliceChars, doublings] = [SLICE_CHARS, 0];
   let lines = 0;
   const opening = () => open.map((name) => `<${name}>`).join('');
   const continued = () => Math.max(0, open.length - 1);
@@ -96,18 +96,19 @@ export async function* xmlSlices(pieces: AsyncIterable<string>): AsyncIterable<S
   for await (const piece of pieces) {
     text += piece;
     if (!root) root = rootName((text = text.trimStart()));
-    for (let cut; root && (cut = findCut(text, SLICE_CHARS << doublings));) {
+    for (let cut; root && (cut = findCut(text, sliceChars));) {
       const body = text.slice(0, cut.at);
       const stillOpen = [root, ...cut.open];
       const closing = stillOpen.reduce((tags, name) => `</${name}>${tags}`, '');
       const result = check(opening() + body + closing, lines);
       if (typeof result === 'string') {
         if (doublings++ === MOST_DOUBLINGS) throw new UnreadableFileError(result);
+        sliceChars = 2 * cut.at;
         continue;
       }
       yield { root: result, continued: continued() };
       lines += body.split('\n').length - 1;
-      [text, open, doublings] = [text.slice(cut.at), stillOpen, 0];
+      [text, open, sliceChars, doublings] = [text.slice(cut.at), stillOpen, SLICE_CHARS, 0];
     }
     if (text.length > ELEMENT_LIMIT_CHARS) {
       check(opening() + text.slice(0, SLICE_CHARS), lines);

@@ -17,6 +17,8 @@ const MARGIN = 24;
 const SIDE_MARGIN = 68;
 const CLOSEST_FIT = 15;
 
+export const hidesMap = (covered: Covered, view: Viewport) => covered.bottom > view.height * 0.8;
+
 /** The camera that puts `subject` in the middle of the map's uncovered part. */
 export function frame(view: Viewport, covered: Covered, subject: Subject): Camera {
   const { at, zoom, bearing } =

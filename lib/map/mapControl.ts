@@ -4,7 +4,7 @@ import { encloses, type Bbox } from '@/lib/geo/bbox';
 import { wrap180, type LatLon } from '@/lib/geo/sphere';
 import { isInUs, nearestInUs } from '@/lib/geo/usExtent';
 import type { MapSource } from '@/lib/tiles/mapSource';
-import { frame, type Covered, type Subject } from './framing';
+import { frame, hidesMap, type Covered, type Subject } from './framing';
 import type { CameraMove } from './mapView';
 import { toScreen, visibleBoxes, type Camera, type Size, type Viewport } from './viewport';
 
@@ -70,7 +70,7 @@ export function createMapControl(lastCamera: StoreApi<Camera | null>, source: Ma
 
   function reframe(durationMs?: number) {
     const { view, covered } = state.getState();
-    if (!subject) return;
+    if (!subject || hidesMap(covered, view)) return;
     const to = frame({ ...view, ...heading }, covered, subject);
     // Gliding a long way would fetch the tiles of all the ground and zooms in between.
     const { x, y } = toScreen(view, to);
@@ -146,12 +146,9 @@ export function createMapControl(lastCamera: StoreApi<Camera | null>, source: Ma
     },
 
     cover(change: Partial<Covered>) {
-      const { covered, following } = state.getState();
+      const { covered } = state.getState();
       state.setState({ covered: { ...covered, ...change } });
-      if (change.bottom === undefined || change.bottom === covered.bottom) return;
-      // The map stays put when a sheet closes.
-      if (change.bottom > 0 || following || heading) reframe();
-      else subject = null;
+      if ((change.bottom ?? covered.bottom) !== covered.bottom) reframe();
     },
 
     resized(size: Size) {

@@ -9,6 +9,7 @@ import type { Library } from '@/lib/storage/library';
 import { LineIndex } from '@/lib/trails/lineIndex';
 import { nearestOnSketch } from '@/lib/trails/sketch';
 import { segmentsOf } from '@/lib/trails/track';
+import type { Trail } from '@/lib/trails/trail';
 import {
   compassPoint,
   formatDate,
@@ -29,13 +30,16 @@ export interface Reference extends LatLon {
   kind: 'flag' | 'trail';
 }
 
+/** The date that a recording or a plan is first named by tells a rescuer nothing. */
+const hasRealName = ({ name, origin, editedAt }: Trail) =>
+  name !== UNNAMED_TRAIL && (origin === 'download' || origin === 'import' || editedAt !== null);
+
 async function nearestTrail(library: Library, to: LatLon): Promise<Reference | undefined> {
   const candidates = library.state
     .getState()
     .trails.all()
-    .filter(
-      ({ name, bbox }) => name !== UNNAMED_TRAIL && distanceM(to, nearestIn(bbox, to)) < REACH_M,
-    )
+    .filter(hasRealName)
+    .filter(({ bbox }) => distanceM(to, nearestIn(bbox, to)) < REACH_M)
     .map((trail) => {
       const { sketch } = trail;
       return { trail, atLeastM: distanceM(to, nearestOnSketch(sketch, to)) - 4 * sketch.errorM };
@@ -69,11 +73,11 @@ export async function referencesNear(library: Library, at: LatLon): Promise<Refe
   return references.filter((reference) => reference !== undefined);
 }
 
-/** "0.40 mi NE of Bear Lake". */
+/** "0.4 mi NE of Bear Lake". */
 export function describeFrom(reference: Reference, at: LatLon, units: Units): string {
   const meters = distanceM(reference, at);
   if (meters < AT_M) return `${reference.kind === 'flag' ? 'At' : 'On'} ${reference.name}`;
-  return `${formatDistance(meters, units)} ${compassPoint(bearingDeg(reference, at))} of ${reference.name}`;
+  return `${formatDistance(meters, units, 1)} ${compassPoint(bearingDeg(reference, at))} of ${reference.name}`;
 }
 
 export const formatAccuracy = ({ accuracyM }: Fix, units: Units) =>

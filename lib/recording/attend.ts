@@ -10,7 +10,7 @@ import type { Recorder } from './recorder';
  * The store that it gives says whether the task is running.
  */
 export function attendRecorder(
-  { position, services, settings, notices }: Core,
+  { position, services, settings, notices, tools }: Core,
   recorder: Recorder,
 ) {
   const { location, foreground } = services;
@@ -47,16 +47,22 @@ export function attendRecorder(
     });
   }
 
+  function tellWhatWasMissed() {
+    if (recorder.state.getState().missed) tools.push({ kind: 'record' });
+  }
+
   position.state.subscribe((now, before) => {
     if (now.fix && now.fix !== before.fix) void recorder.take([now.fix]);
     if (now.permission !== before.permission) update();
   });
   recorder.state.subscribe((now, before) => {
     if (now.status !== before.status) update();
+    if (now.missed !== before.missed) tellWhatWasMissed();
     if (now.unsaved && !before.unsaved) notices.fail("Couldn't save the recording", now.unsaved);
   });
   settings.subscribe((now, before) => now.backgroundGps !== before.backgroundGps && update());
   foreground.subscribe(update);
   update();
+  tellWhatWasMissed();
   return inBackground;
 }

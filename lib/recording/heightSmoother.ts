@@ -16,7 +16,7 @@ export function createHeightSmoother() {
     if (elevationM === null) return null;
     lastThree = [...lastThree.slice(-2), elevationM];
     // The middle one of three ignores a single wild reading.
-    const reading = lastThree.length < 3 ? lastThree[0] : [...lastThree].sort((a, b) => a - b)[1];
+    const reading = lastThree.length < 3 ? elevationM : [...lastThree].sort((a, b) => a - b)[1];
     const lagM = smooth ? (smooth.meters - reading) * Math.exp((smooth.t - t) / AVERAGING_MS) : 0;
     const mostM = Math.max(MOST_LAG_M, 2 * (accuracyM ?? 0));
     smooth = { t, meters: reading + clamp(lagM, -mostM, mostM) };

@@ -9,10 +9,10 @@ import { strokeFeatures, strokeLayers } from '@/lib/trails/trailScene';
 const TAIL_POINTS = 250;
 
 const toFeatures = (line: LonLat[]) =>
-  line.length > 0 ? strokeFeatures([{ line, straight: false }], MAP_COLORS.recording) : [];
+  line.length > 0 ? strokeFeatures([{ line, straight: false }], MAP_COLORS.liveLine) : [];
 
 function partMaker(id: string) {
-  const layers = strokeLayers(id, 4.5);
+  const layers = strokeLayers(id, 4, MAP_COLORS.control);
   return (features: Feature[]): ScenePart => ({ sources: { [id]: shapeSource(features) }, layers });
 }
 

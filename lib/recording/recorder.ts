@@ -96,9 +96,12 @@ export async function openRecorder({ library, position, services }: Core, grids:
     const saved =
       recording.pausedBy && (await library.change((draft) => draft.trails.get(recording.id)));
     const missed = { cause: 'closed', ms: Math.max(0, Date.now() - seenUntil) } as const;
+    // With no screen, Android ends the app after each batch of fixes and starts it for the next.
+    const betweenBatches = !services.foreground.getState() && missed.ms < 3 * HEARTBEAT_MS;
     if (saved) await clear();
-    else if (recording.pausedBy) await record(recording, []);
+    else if (recording.pausedBy || betweenBatches) await record(recording, []);
     else await record(recording, [['gap', Date.now()]], { missed });
+    segment = createSegmentMaker(grids, recording.openEnd);
   }
 
   return {

@@ -37,6 +37,11 @@ export class Recording {
     return this.movingMs > 0 ? this.tally.lengthM / (this.movingMs / 1000) : null;
   }
 
+  /** The point that the next one will be joined to, if any. */
+  get openEnd() {
+    return this.inSegment ? this.track.points[this.track.points.length - 1] : null;
+  }
+
   apply(event: RecordingEvent) {
     const t = Math.max(event[1], this.lastEventAt);
     if (event[0] === 'point') {
@@ -67,7 +72,7 @@ export class Recording {
     { 0: 'point' }
   >) {
     const { track, tally } = this;
-    const last = this.inSegment ? track.points[track.points.length - 1] : null;
+    const last = this.openEnd;
     if (!last) {
       track.segmentStarts.push(track.points.length);
       tally.startSegment();

@@ -1,7 +1,7 @@
 import type { MapArea } from '@/lib/areas/area';
 import { distanceM, type LatLon } from '@/lib/geo/sphere';
 import { isInUs } from '@/lib/geo/usExtent';
-import { matching, nearestFirst, searchTextOf, type Listed } from '@/lib/items/listing';
+import { isTrail, matching, nearestFirst, searchTextOf, type Listed } from '@/lib/items/listing';
 import type { Tables } from '@/lib/storage/library';
 import type { Place } from './placeSearch';
 import { folded, readQuery, tidied } from './query';
@@ -41,6 +41,9 @@ export function searchOwn(
     areas: areas.all().filter(({ name }) => spellings.some((each) => folded(name).includes(each))),
   };
 }
+
+export const isSamePlace = (item: Listed, place: Place) =>
+  !isTrail(item) && item.name === place.name && distanceM(item, place) < 100;
 
 /** Places in the US: addresses, parks and exact names first, and among equals the nearest. */
 export function rankPlaces(places: readonly Place[], text: string, from: LatLon): Place[] {

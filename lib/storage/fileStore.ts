@@ -32,7 +32,7 @@ export interface FileStore {
   /** Whether there is a file or a folder at the path. */
   exists(path: string): Promise<boolean>;
   read(path: string): Promise<Uint8Array | null>;
-  /** The file is whole or as it was, whenever the app is killed. */
+  /** The file is whole or absent, whenever the app is killed. */
   write(path: string, bytes: Uint8Array): Promise<void>;
   /** A kill or a full disk can leave a part of the bytes. */
   append(path: string, bytes: Uint8Array): Promise<void>;

@@ -48,6 +48,8 @@ export const MAP_COLORS = {
   accent: '#A8522B',
   north: '#F0824F',
   recording: '#E5322D',
+  /** No type has this color, so the line being recorded stands out on any trail. */
+  liveLine: '#FFE14D',
   caution: '#F5B800',
   halo: '#FFFFFF',
 };

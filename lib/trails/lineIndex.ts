@@ -114,18 +114,20 @@ export class LineIndex {
   /** Every place where a line comes within `reachM` and then draws away again, in order. */
   passesWithin(to: LatLon, reachM: number): Pass[] {
     const passes: Pass[] = [];
-    let previous: { step: number; pass: Pass; closing: boolean } | undefined;
+
+    let closingTo = -1;
+    let lookedTo = -1;
     const stretches = this.stretchesIn(padded(boundsOf([to]), reachM));
     for (const { first, last } of stretches.sort((a, b) => a.first - b.first)) {
       for (let step = first; step === first || step < last; step++) {
         const pass = closestOnLine(this.xy, step, Math.min(step + 1, last), to);
-        const before = previous?.step === step - 1 ? previous : undefined;
-        const closing = !before || pass.offM < before.pass.offM - 1e-6;
-        if (closing && pass.offM <= reachM) {
-          if (before?.closing && before.pass.offM <= reachM) passes.pop();
+        const drawsAway = pass.position === step && lookedTo === step;
+        if (!drawsAway && pass.offM <= reachM) {
+          if (closingTo === step) passes.pop();
           passes.push(pass);
+          closingTo = pass.position;
         }
-        previous = { step, pass, closing };
+        lookedTo = step + 1;
       }
     }
     return passes;

@@ -14,8 +14,12 @@ import type { Direction } from './course';
 import type { DrawnTrail } from './drawnTrails';
 import type { Stroke } from './sketch';
 
-/** A colored line on a white casing, which keeps it legible over both topo and imagery. */
-export function strokeLayers(source: string, width: number): SceneLayer[] {
+/** A colored line on a casing, which keeps it legible over both topo and imagery. */
+export function strokeLayers(
+  source: string,
+  width: number,
+  casing = MAP_COLORS.halo,
+): SceneLayer[] {
   const widthOf = (points: number) => [
     'interpolate',
     ['linear'],
@@ -33,7 +37,7 @@ export function strokeLayers(source: string, width: number): SceneLayer[] {
       type: 'line',
       source,
       layout: { 'line-join': 'round' },
-      paint: { 'line-color': MAP_COLORS.halo, 'line-width': widthOf(width + 3) },
+      paint: { 'line-color': casing, 'line-width': widthOf(width + 3) },
     },
     {
       id: `${source}-solid`,

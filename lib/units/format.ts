@@ -43,12 +43,12 @@ export function formatHeight(meters: number | null, units: Units): string {
 }
 
 /** Feet or meters below 1,000 of them, then miles or kilometers to three figures. */
-export function formatDistance(meters: number | null, units: Units): string {
+export function formatDistance(meters: number | null, units: Units, mostDecimals = 2): string {
   if (meters === null || meters / SHORT_UNIT[units].meters < 999.5) {
     return formatHeight(meters, units);
   }
   const value = meters / LONG_UNIT[units].meters;
-  const decimals = value < 9.995 ? 2 : value < 99.95 ? 1 : 0;
+  const decimals = value < 9.995 ? mostDecimals : value < 99.95 ? 1 : 0;
   return `${formatNumber(value, decimals)} ${LONG_UNIT[units].name}`;
 }
 

@@ -3,8 +3,11 @@ import { openApp } from '@/lib/app';
 import { createDisk } from './disk';
 import { createScriptedLocation } from './scriptedLocation';
 
-/** Services over `disk`, with an empty world behind the network unless `overrides` gives one. */
+import { createTiles } from './tiles';
+
+/** Services over `disk`. Behind the network are tiles but nothing else, unless `overrides` says. */
 export function createServices(disk = createDisk(), overrides = {}) {
+  const sent = [];
   const system = {
     ticks: 0,
     vibrations: 0,
@@ -22,11 +25,14 @@ export function createServices(disk = createDisk(), overrides = {}) {
     system,
     online: createStore(() => true),
     foreground: createStore(() => true),
-    exchange: { onIncoming: () => () => {} },
-    tiles: {
-      urlTemplate: (source) => `http://127.0.0.1/${source}/{z}/{y}/{x}`,
-      fetchTile: async () => ({ status: 404, body: new Uint8Array(0), retryAfter: null }),
+    exchange: {
+      sent,
+      onIncoming: () => () => {},
+      canMail: async () => true,
+      share: async (file) => void sent.push(file),
+      mail: async (file, message) => void sent.push({ ...file, message }),
     },
+    tiles: createTiles(),
     features: { landmarks: async () => [], trailSegments: async () => [] },
     elevations: { grid: async (_, width, height) => new Float32Array(width * height).fill(NaN) },
     places: { search: async () => [] },
