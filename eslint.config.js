@@ -21,6 +21,7 @@ module.exports = defineConfig([
     ignores: ['**/__tests__/**'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|pbf)$'] }],
       'no-restricted-globals': ['error', '__DEV__'],
       'import/no-restricted-paths': [
         'error',

@@ -52,7 +52,6 @@ const pictures = {
   'adaptive-icon': [1024, summit(RUST, 0.62)],
   splash: [1024, summit(RUST, 0.74)],
   'splash-dark': [1024, summit('#E6A380', 0.74)],
-  '../dev/favicon': [96, summit(RUST, 1.1)],
   'notification-icon': [96, summit('white', 1.05)],
   'map/chevron': [
     24,

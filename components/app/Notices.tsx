@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { LAYOUT, usePalette } from '@/components/ui/theme';
+import { hidesMap } from '@/lib/map/framing';
 import type { Notice } from '@/lib/system/notices';
 import { CORNER, FLOATING_SHADOW, SPACE, TARGET } from '@/lib/theme/tokens';
 import { useApp, useMapState } from './context';
@@ -15,14 +16,14 @@ import { useApp, useMapState } from './context';
 const SHOWN_MS = { plain: 3500, withAction: 10_000 };
 
 /** Clear of the tab bar or a screen's docked buttons, and on the map of the status strip too. */
-const CLEARANCE = { screen: 80, map: 132, recordingBar: 44 };
+const CLEARANCE = { screen: 80, map: 160, recordingBar: 44 };
 
 export function Notices() {
   const { notices, recorder } = useApp();
   const shown = useStore(notices.state);
   const recording = useStore(recorder.state, ({ status }) => status !== 'idle');
   const overSheet = useMapState(({ covered, view }) =>
-    covered.bottom < view.height * 0.75 ? covered.bottom : 0,
+    hidesMap(covered, view) ? 0 : covered.bottom,
   );
   const onMap = usePathname() === '/';
   const usual =

@@ -65,7 +65,7 @@ export const AreaCard = memo(function AreaCard({ area }: { area: MapArea }) {
   const resumeLabel =
     state === 'complete'
       ? problems.length > 0 && 'Repair'
-      : area.storedCount > 0 || state === 'paused'
+      : area.reason === 'storage' || state === 'paused'
         ? 'Resume'
         : 'Retry';
 
@@ -134,7 +134,7 @@ export const AreaCard = memo(function AreaCard({ area }: { area: MapArea }) {
             />
           </View>
           <View style={LAYOUT.wrap}>
-            <Chip label="Rename" icon="pencil-outline" onPress={() => setDialog('rename')} />
+            <Chip label="Rename" icon="create-outline" onPress={() => setDialog('rename')} />
             {state === 'complete' && (
               <>
                 <Chip label="Export" icon="share-outline" onPress={() => transfer.planExport(id)} />

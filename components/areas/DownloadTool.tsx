@@ -1,10 +1,11 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp, useLibrary, useMapState } from '@/components/app/context';
 import { MapHandle } from '@/components/map/MapHandle';
 import { useTool } from '@/components/map/MapSheet';
 import type { MaxZoom } from '@/lib/areas/area';
 import { CORNERS, firstFrame, groundUnder, withCornerAt, type Frame } from '@/lib/areas/frame';
+import { centerOf } from '@/lib/geo/bbox';
 import { fromScreen, toScreen } from '@/lib/map/viewport';
 import { FLOATING_SHADOW, MAP_COLORS } from '@/lib/theme/tokens';
 import { DownloadSheet } from './DownloadSheet';
@@ -29,11 +30,13 @@ export function DownloadTool() {
       if (state.covered.bottom > 0) settling ??= setTimeout(settle, 300);
     });
     function settle() {
-      clearTimeout(settling);
       stop();
       map.hold();
     }
-    return settle;
+    return () => {
+      clearTimeout(settling);
+      stop();
+    };
   }, [map]);
 
   const frame = useMemo(() => dragged ?? firstFrame(view, room), [dragged, view, room]);
@@ -41,6 +44,9 @@ export function DownloadTool() {
     () => [{ bbox: groundUnder(view, frame), maxZoom, strip: null }],
     [view, frame, maxZoom],
   );
+  const recenter = useEffectEvent(() => map.show({ at: centerOf(shapes[0].bbox) }));
+  useEffect(() => () => recenter(), []);
+
   let number = areas.size + 1;
   while (areas.all().some(({ name }) => name === `Area ${number}`)) number++;
 

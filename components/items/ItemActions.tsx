@@ -35,7 +35,7 @@ export function ItemActions({ item, onEdit }: { item: Listed; onEdit(): void }) 
         icon="share-outline"
         onPress={() => app.transfer.send([item], 'share')}
       />
-      <Button compact label="Edit" icon="pencil-outline" onPress={onEdit} />
+      <Button compact label="Edit" icon="create-outline" onPress={onEdit} />
     </>
   );
 }

@@ -1,18 +1,18 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLibrary } from '@/components/app/context';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { Choice } from '@/components/ui/Choice';
+import { Rows } from '@/components/ui/Card';
+import { optionsOf } from '@/components/ui/Choice';
+import { Dialog, OverAll } from '@/components/ui/Dialog';
 import { SearchField } from '@/components/ui/Field';
+import { Row } from '@/components/ui/Row';
 import type { Filter, Order } from '@/lib/items/listing';
 import { SPACE } from '@/lib/theme/tokens';
 import { typesOfKind } from '@/lib/types/editTypes';
 import type { ItemKind } from '@/lib/types/itemType';
 
-const ORDERS = [
-  { value: 'distance', label: 'Nearest', name: 'Sort by distance' },
-  { value: 'name', label: 'A to Z', name: 'Sort by name' },
-  { value: 'date', label: 'Newest', name: 'Sort by date' },
-] as const;
+const ORDERS: Record<Order, string> = { distance: 'Distance', name: 'Name', date: 'Date' };
 
 const OWNERS = [
   ['mine', 'Mine'],
@@ -30,6 +30,7 @@ interface Props {
 }
 
 export function ListFilters({ kind, filter, onFilter, order, onOrder, counts, total }: Props) {
+  const [sorting, setSorting] = useState(false);
   const types = typesOfKind(useLibrary('types'), kind).filter(
     ({ id }) => counts[id] || id === filter.typeId,
   );
@@ -71,15 +72,36 @@ export function ListFilters({ kind, filter, onFilter, order, onOrder, counts, to
             onPress={() => onFilter({ owner: owner === filter.owner ? 'all' : owner })}
           />
         ))}
-        <View style={styles.order}>
-          <Choice label="Order" options={ORDERS} value={order} onChange={onOrder} />
-        </View>
+        <Chip
+          label={`Sort: ${ORDERS[order]}`}
+          icon="swap-vertical"
+          onPress={() => setSorting(true)}
+        />
       </ChipRow>
+      {sorting && (
+        <OverAll>
+          <Dialog title="Sort by" onClose={() => setSorting(false)}>
+            <Rows>
+              {optionsOf(ORDERS).map(({ value, label }) => (
+                <Row
+                  key={value}
+                  role="radio"
+                  title={label}
+                  checked={value === order}
+                  onPress={() => {
+                    setSorting(false);
+                    onOrder(value);
+                  }}
+                />
+              ))}
+            </Rows>
+          </Dialog>
+        </OverAll>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   filters: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
-  order: { width: 220 },
 });

@@ -26,14 +26,15 @@ interface Props {
   onPress(): void;
   /** Fills the button while what it controls is on. */
   lit?: string | false;
+  iconColor?: string;
 }
 
-export const MapButton = ({ label, icon, onPress, lit }: Props) => (
+export const MapButton = ({ label, icon, onPress, lit, iconColor }: Props) => (
   <Tappable
     aria-label={label}
     onPress={onPress}
     style={[CONTROL.surface, lit ? { backgroundColor: lit } : null]}
   >
-    <Icon name={icon} size={22} color={MAP_COLORS.onControl} />
+    <Icon name={icon} size={22} color={(!lit && iconColor) || MAP_COLORS.onControl} />
   </Tappable>
 );

@@ -16,22 +16,14 @@ export function MapFooter({ withBadge }: { withBadge: boolean }) {
   const scale = useMapState(useShallow(({ view }) => scaleBar(metersPerPoint(view), 96, units)));
   return (
     <View style={[LAYOUT.line, LAYOUT.untouchable, styles.footer]}>
-      <View
-        role="img"
-        aria-label={`Scale: ${scale.label}`}
-        style={[styles.scale, { width: scale.points }]}
-      >
-        <Text
-          maxFontSizeMultiplier={1}
-          numberOfLines={1}
-          bold
-          style={[styles.print, styles.scaleLabel]}
-        >
+      <View role="img" aria-label={`Scale: ${scale.label}`} style={styles.paper}>
+        <Text maxFontSizeMultiplier={1} numberOfLines={1} bold style={styles.print}>
           {scale.label}
         </Text>
+        <View style={[styles.bar, { width: scale.points }]} />
       </View>
       {withBadge && <OfflineBadge />}
-      <Text maxFontSizeMultiplier={1} style={[styles.print, styles.credit]}>
+      <Text maxFontSizeMultiplier={1} style={[styles.print, styles.paper]}>
         {useApp().services.tiles.credit}
       </Text>
     </View>
@@ -52,14 +44,18 @@ export function OfflineBadge() {
   );
 }
 
-const PAPER = 'rgba(255, 255, 255, 0.85)';
-
 const styles = StyleSheet.create({
   footer: { justifyContent: 'space-between' },
   print: { fontSize: 11, lineHeight: 16, color: ink },
-  scale: { backgroundColor: PAPER, borderWidth: 1.5, borderTopWidth: 0, borderColor: ink },
-  scaleLabel: { minWidth: 60, paddingLeft: 3 },
-  credit: { backgroundColor: PAPER, paddingHorizontal: 6, borderRadius: 4 },
+  paper: { backgroundColor: 'rgba(255, 255, 255, 0.85)', paddingHorizontal: 5, borderRadius: 4 },
+  bar: {
+    height: 5,
+    marginTop: -2,
+    marginBottom: 3,
+    borderWidth: 1.5,
+    borderTopWidth: 0,
+    borderColor: ink,
+  },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -61,6 +61,7 @@ export function SideButtons({ most }: { most: number }) {
     {
       label: 'Record',
       icon: 'radio-button-on-outline',
+      iconColor: MAP_COLORS.north,
       onPress: () => tools.open({ kind: 'record' }),
       lit: recording && MAP_COLORS.recording,
     },

@@ -72,7 +72,7 @@ export function Arrow({ bearingDeg, size, tone = 'accent', withDial }: Props) {
         </Turned>
       )}
       <Turned degrees={degrees}>
-        <Path d="M0-72 44 54 0 30-44 54Z" fill={stale ? MAP_COLORS.stale : palette[tone]} />
+        <Path d="M0-74 46-2H17V66H-17V-2H-46Z" fill={stale ? MAP_COLORS.stale : palette[tone]} />
       </Turned>
     </View>
   );

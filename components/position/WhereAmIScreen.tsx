@@ -35,16 +35,20 @@ export function WhereAmIScreen() {
   );
 }
 
+/** Looked for again every ten meters or so, not at every fix. */
+function useReferences(fix: Fix) {
+  const { library } = useApp();
+  const lat = Math.round(fix.lat * 1e4) / 1e4;
+  const lon = Math.round(fix.lon * 1e4) / 1e4;
+  const find = useCallback(() => referencesNear(library, { lat, lon }), [library, lat, lon]);
+  return useLoaded(find).value ?? [];
+}
+
 function PositionCard({ fix }: { fix: Fix }) {
-  const { library, notices, services } = useApp();
+  const { notices, services } = useApp();
   const units = useSetting('units');
   const now = useNow();
-  // Looked for again every ten meters or so, not at every fix.
-  const lat = Number(fix.lat.toFixed(4));
-  const lon = Number(fix.lon.toFixed(4));
-  const references =
-    useLoaded(useCallback(() => referencesNear(library, { lat, lon }), [library, lat, lon]))
-      .value ?? [];
+  const references = useReferences(fix);
   const message = () => positionMessage(fix, references, units);
 
   async function copy() {

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSetting } from '@/components/app/context';
 import { MapSheet } from '@/components/map/MapSheet';
 import { ProfileChart } from '@/components/trails/ProfileChart';

@@ -55,7 +55,7 @@ export function PlanTool() {
         title="Plan a route"
         subtitle={router || failure ? hintFor(editor) : 'Reading the trails…'}
         onClose={() => (noLegs ? close() : setClosing(true))}
-        halfShare={0.56}
+        halfShare={0.52}
         pinned={
           <>
             <Figures

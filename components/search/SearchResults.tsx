@@ -15,7 +15,7 @@ import type { Tool } from '@/lib/map/tools';
 import { createPlaceLookup } from '@/lib/search/placeLookup';
 import type { Place } from '@/lib/search/placeSearch';
 import { tidied } from '@/lib/search/query';
-import { searchOwn } from '@/lib/search/results';
+import { isSamePlace, searchOwn } from '@/lib/search/results';
 import { kindAndState, TYPED_KIND } from './PlaceSheet';
 
 const RECENT_KEPT = 8;
@@ -39,7 +39,7 @@ export const SearchResults = memo(function SearchResults({ text }: { text: strin
   const areas = useLibrary('areas');
   const [from] = useState(() => position.state.getState().fix ?? map.state.getState().view);
   const [lookup] = useState(() => createPlaceLookup(services));
-  const { status, places } = useStore(lookup.state);
+  const { status, places: found } = useStore(lookup.state);
 
   const typed = useMemo(() => readCoordinates(text), [text]);
   const own = useMemo(
@@ -75,6 +75,7 @@ export const SearchResults = memo(function SearchResults({ text }: { text: strin
   const problem =
     typed?.problem ??
     (typed?.at && !isInUs(typed.at) ? 'That point is outside the United States.' : null);
+  const places = found.filter((place) => !own.items.some((item) => isSamePlace(item, place)));
   const hasOwn = own.items.length + own.areas.length > 0;
   return (
     <>

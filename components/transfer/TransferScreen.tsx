@@ -1,9 +1,10 @@
 import { useApp, useLibrary } from '@/components/app/context';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Figures } from '@/components/ui/Figures';
 import { Page, Screen } from '@/components/ui/Screen';
-import { Note, Text } from '@/components/ui/Text';
-import { describeCounts } from '@/lib/transfer/preview';
+import { Note } from '@/components/ui/Text';
+import { formatNumber } from '@/lib/units/format';
 
 export function TransferScreen() {
   const { transfer } = useApp();
@@ -17,11 +18,13 @@ export function TransferScreen() {
     <Screen title="Transfer">
       <Page>
         <Card title="To another phone">
-          <Text variant="title">
-            {isEmpty
-              ? 'Nothing to send yet'
-              : `On this phone: ${describeCounts(counts).replaceAll(', ', ' · ')}`}
-          </Text>
+          <Figures
+            figures={[
+              { icon: 'albums-outline', label: 'Areas', value: formatNumber(counts.areas) },
+              { icon: 'flag-outline', label: 'Flags', value: formatNumber(counts.flags) },
+              { icon: 'trail-sign-outline', label: 'Trails', value: formatNumber(counts.trails) },
+            ]}
+          />
           <Note>
             A bundle is one file with all your maps, flags and trails. Send it by AirDrop, Quick
             Share or a cable, and the other phone has them without downloading.

@@ -21,7 +21,7 @@ interface Props {
   title: string;
   subtitle?: string;
   children?: ReactNode;
-  actions: ReactNode;
+  actions?: ReactNode;
   onClose(): void;
 }
 

@@ -75,9 +75,10 @@ export function BrowserMap(props: MapViewProps) {
 
   useLayoutEffect(() => {
     if (!map) return;
-    const next = flatten(scene);
-    applyScene(map, shown.current, next);
-    shown.current = next;
+    const [before, after] = [shown.current, flatten(scene)];
+    shown.current = after;
+    // maplibre throws if a source goes in the very microtask in which it starts to load a tile.
+    queueMicrotask(() => applyScene(map, before, after));
   }, [map, scene]);
 
   useLayoutEffect(() => {

@@ -1,4 +1,5 @@
 import './panel.css';
+import { Asset } from 'expo-asset';
 import { createRoot } from 'react-dom/client';
 import { useState } from 'react';
 import { useStore } from 'zustand';
@@ -103,6 +104,8 @@ function Panel() {
 }
 
 export function mountPanel() {
+  const href = Asset.fromModule(require('@/assets/icon.png')).uri;
+  document.head.append(Object.assign(document.createElement('link'), { rel: 'icon', href }));
   const aside = Object.assign(document.createElement('aside'), { id: 'dev-panel' });
   createRoot(document.body.appendChild(aside)).render(<Panel />);
 }
