@@ -79,9 +79,11 @@ export function heightIn(bytes: Uint8Array, piece: Piece, { lat, lon }: LatLon):
   const step = stepDeg(piece.level);
   const x = clamp((lon + 180) / step - piece.column * STEPS, 0, STEPS);
   const y = clamp((90 - lat) / step - piece.row * STEPS, 0, STEPS);
-  const fifths = bilinear(x, y, (column, row) => {
+  function node(column: number, row: number) {
     const at = 2 * (row * PIECE_NODES + column);
     return bytes[at] | (bytes[at + 1] << 8) || NaN;
-  });
+  }
+  // At the edge of the data, the nearest height stands in for a blend.
+  const fifths = bilinear(x, y, node) || node(Math.round(x), Math.round(y));
   return Number.isNaN(fifths) ? null : fifths / 5 - FLOOR_M;
 }

@@ -70,7 +70,8 @@ export async function mergeSegments(
       .map((id) => tables.trails.get(trailIdFor(id)))
       .find((t) => t && replaced.has(t));
     if (earlier) replaced.delete(earlier);
-    const unchanged = earlier?.survey?.length === ids.length && !ids.some((id) => fresh.has(id));
+    const unchanged =
+      earlier?.survey?.length === ids.length && ids.every((id) => owners.get(id) === earlier);
     if (unchanged) continue;
 
     const fields = newItem(cutName(name ?? UNNAMED_TRAIL), currentTypeId(tables, 'trail', typeId));

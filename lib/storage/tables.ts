@@ -21,7 +21,7 @@ export const TABLES = {
   /** Ground whose tile files are being added or removed, and so may disagree with the index. */
   unsettled: { schema: groundSchema, rowsPerPage: 4 },
   deletions: { schema: deletionSchema, rowsPerPage: 256 },
-  flags: { schema: flagSchema, rowsPerPage: 32 },
+  flags: { schema: flagSchema, rowsPerPage: 24 },
   trails: { schema: trailSchema, rowsPerPage: 16 },
 };
 

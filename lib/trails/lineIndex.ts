@@ -93,11 +93,13 @@ export class LineIndex {
   }
 
   pointAt(position: number): LatLon {
-    const point = (at: number) => ({ lat: this.xy[2 * at + 1], lon: this.xy[2 * at] });
     const share = position % 1;
-    return share
-      ? pointBetween(point(position - share), point(Math.ceil(position)), share)
-      : point(position);
+    if (share === 0) return { lat: this.xy[2 * position + 1], lon: this.xy[2 * position] };
+    return pointBetween(
+      this.pointAt(Math.floor(position)),
+      this.pointAt(Math.ceil(position)),
+      share,
+    );
   }
 
   stretchesIn([west, south, east, north]: Bbox): Stretch[] {

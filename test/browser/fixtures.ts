@@ -4,6 +4,7 @@ import { serveSite } from './site';
 
 export const test = base.extend({
   site: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
     async ({}, provide) => {
       const site = await serveSite();
       await provide(site.url);

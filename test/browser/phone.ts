@@ -23,7 +23,8 @@ export class Phone {
     phone.page.on('console', (message) => {
       // The browser itself logs each 404, which from the tile service is an ordinary answer.
       const isTile = message.location().url.includes('/MapServer/tile/');
-      if (message.type() === 'error' && !isTile) phone.errors.push(`${message.text()} ${message.location().url}`);
+      if (message.type() === 'error' && !isTile)
+        phone.errors.push(`${message.text()} ${message.location().url}`);
     });
     return phone;
   }
@@ -37,7 +38,11 @@ export class Phone {
   /** Waits until the map has stopped moving and has drawn all that it can. */
   async settle() {
     await this.page.evaluate(async (quietMs) => {
-      for (let since = Date.now(); Date.now() - since < quietMs; await new Promise(requestAnimationFrame)) {
+      for (
+        let since = Date.now();
+        Date.now() - since < quietMs;
+        await new Promise(requestAnimationFrame)
+      ) {
         const map = window.hachureMap;
         if (!map?.getLayer('flags-discs') || map.isMoving() || !map.loaded()) since = Date.now();
       }
@@ -63,7 +68,8 @@ export class Phone {
   }
 
   /** Sets the pretend phone's state, as the dev panel does. */
-  set = (controls) => this.page.evaluate((state) => window.hachure.controls.setState(state), controls);
+  set = (controls) =>
+    this.page.evaluate((state) => window.hachure.controls.setState(state), controls);
 
   /** What the phone has been asked to do: haptics, vibrations and the like. */
   effects = () => this.page.evaluate(() => window.hachure.system.effects.getState());
@@ -73,12 +79,21 @@ export class Phone {
     return (await this.page.evaluateHandle(() => window.hachure.open())).evaluate(read, argument);
   }
 
-  rows = (table) => this.app(async ({ library }, name) => (await library.loaded, library.state.getState()[name].all()), table);
+  rows = (table) =>
+    this.app(
+      async ({ library }, name) => (await library.loaded, library.state.getState()[name].all()),
+      table,
+    );
 
   /** The features of one of the map's sources. */
-  drawn = (source) => this.page.evaluate((id) => window.hachureMap.getSource(id)?.serialize().data.features ?? [], source);
+  drawn = (source) =>
+    this.page.evaluate(
+      (id) => window.hachureMap.getSource(id)?.serialize().data.features ?? [],
+      source,
+    );
 
-  pointOf = ({ lat, lon }) => this.page.evaluate((at) => ({ ...window.hachureMap.project(at) }), [lon, lat]);
+  pointOf = ({ lat, lon }) =>
+    this.page.evaluate((at) => ({ ...window.hachureMap.project(at) }), [lon, lat]);
 
   async tapAt(place) {
     await this.settle();
@@ -117,7 +132,10 @@ export class Phone {
   async goOffline() {
     await this.context.route(`${this.site}/**`, async (route) => {
       const reply = await fetch(route.request().url());
-      await route.fulfill({ contentType: reply.headers.get('content-type'), body: Buffer.from(await reply.arrayBuffer()) });
+      await route.fulfill({
+        contentType: reply.headers.get('content-type'),
+        body: Buffer.from(await reply.arrayBuffer()),
+      });
     });
     await this.context.setOffline(true);
   }
@@ -135,20 +153,42 @@ export class Phone {
 
   /** Answers the file picker that a button opens. */
   async pickFile(button, name, content) {
-    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.press(button)]);
-    await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.press(button),
+    ]);
+    await chooser.setFiles({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    });
+  }
+
+  /** Imports a file from the map's menu. */
+  async importFile(content) {
+    await this.press('Menu');
+    await this.pickFile('Import', 'attachment', content);
+    await this.press('Confirm import');
+    await this.sees('Import finished');
   }
 
   /** The file that a button shares. */
   async sharedBy(button) {
     const [download] = await Promise.all([this.page.waitForEvent('download'), this.press(button)]);
-    return { name: download.suggestedFilename(), bytes: Buffer.concat(await (await download.createReadStream()).toArray()) };
+    return {
+      name: download.suggestedFilename(),
+      bytes: Buffer.concat(await (await download.createReadStream()).toArray()),
+    };
   }
 
   /** The share of the middle of the map that is not the blank color. */
   async drawnShare() {
     await this.settle();
-    const picture = await this.page.screenshot({ type: 'jpeg', quality: 100, clip: { x: 20, y: 260, width: 290, height: 330 } });
+    const picture = await this.page.screenshot({
+      type: 'jpeg',
+      quality: 100,
+      clip: { x: 20, y: 260, width: 290, height: 330 },
+    });
     const { data } = jpeg.decode(picture);
     const blank = [0xe6, 0xe8, 0xe1];
     let drawn = 0;

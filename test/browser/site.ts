@@ -6,5 +6,8 @@ import sirv from 'sirv';
 export async function serveSite() {
   const server = createServer(sirv('dev/dist', { single: true })).listen(0, '127.0.0.1');
   await once(server, 'listening');
-  return { url: `http://127.0.0.1:${server.address().port}`, close: () => server.close().closeAllConnections() };
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    close: () => server.close().closeAllConnections(),
+  };
 }
