@@ -1,4 +1,6 @@
-const { withInfoPlist, withPlugins, withXcodeProject } = require('expo/config-plugins');
+const { readFile, writeFile } = require('node:fs/promises');
+const { join } = require('node:path');
+const { withFinalizedMod, withInfoPlist, withPlugins } = require('expo/config-plugins');
 
 /** Android knows no type for .loc or .hachure, and senders disagree about .gpx. */
 const MIME_TYPES = [
@@ -42,16 +44,15 @@ function activationRule(types) {
 }
 
 /** The share extension would otherwise go by its target's name, "expo-sharing-extension". */
-const withExtensionName = (config) =>
-  withXcodeProject(config, (mod) => {
-    for (const { buildSettings } of Object.values(
-      mod.modResults.pbxXCBuildConfigurationSection(),
-    )) {
-      if (buildSettings?.INFOPLIST_KEY_CFBundleDisplayName)
-        buildSettings.INFOPLIST_KEY_CFBundleDisplayName = `"${mod.name}"`;
-    }
-    return mod;
-  });
+async function nameExtension(mod) {
+  const path = join(mod.modRequest.platformProjectRoot, 'expo-sharing-extension/Info.plist');
+  const plist = await readFile(path, 'utf8');
+  await writeFile(
+    path,
+    plist.replace(/(CFBundleDisplayName<\/key>\s*<string>)[^<]*/, `$1${mod.name}`),
+  );
+  return mod;
+}
 
 /** Lets other apps open GPX, LOC, zip and bundle files with Hachure, and share them to it. */
 module.exports = (config) => {
@@ -94,8 +95,7 @@ module.exports = (config) => {
 
   return withPlugins(config, [
     withDocumentTypes,
-    // The mod that is added first runs last.
-    withExtensionName,
+    [withFinalizedMod, ['ios', nameExtension]],
     [
       'expo-sharing',
       {
