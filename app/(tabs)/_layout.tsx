@@ -1,6 +1,16 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { TabBar } from '@/components/app/TabBar';
+import { useTabBarHeight } from '@/components/app/useTabBarHeight';
 
 export default function TabsLayout() {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+  const paddingBottom = useTabBarHeight();
+  return (
+    <Tabs
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        sceneStyle: route.name !== 'index' && { paddingBottom },
+      })}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
 }

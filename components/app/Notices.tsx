@@ -1,7 +1,6 @@
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -12,24 +11,20 @@ import { hidesMap } from '@/lib/map/framing';
 import type { Notice } from '@/lib/system/notices';
 import { CORNER, FLOATING_SHADOW, SPACE, TARGET } from '@/lib/theme/tokens';
 import { useApp, useMapState } from './context';
+import { useTabBarHeight } from './useTabBarHeight';
 
 const SHOWN_MS = { plain: 3500, withAction: 10_000 };
 
 /** Clear of the tab bar or a screen's docked buttons, and on the map of the status strip too. */
-const CLEARANCE = { screen: 80, map: 160, recordingBar: 44 };
+const CLEARANCE = { screen: 20, map: 108 };
 
 export function Notices() {
-  const { notices, recorder } = useApp();
-  const shown = useStore(notices.state);
-  const recording = useStore(recorder.state, ({ status }) => status !== 'idle');
+  const shown = useStore(useApp().notices.state);
   const overSheet = useMapState(({ covered, view }) =>
     hidesMap(covered, view) ? 0 : covered.bottom,
   );
   const onMap = usePathname() === '/';
-  const usual =
-    useSafeAreaInsets().bottom +
-    (onMap ? CLEARANCE.map : CLEARANCE.screen) +
-    (recording ? CLEARANCE.recordingBar : 0);
+  const usual = useTabBarHeight() + (onMap ? CLEARANCE.map : CLEARANCE.screen);
   return (
     <View style={[styles.stack, { bottom: onMap && overSheet ? overSheet + SPACE.sm : usual }]}>
       {shown.slice(-3).map((notice) => (

@@ -6,11 +6,22 @@ import { StateView } from '@/components/ui/StateView';
 import { Text } from '@/components/ui/Text';
 import { PaletteContext } from '@/components/ui/theme';
 import { PALETTES } from '@/lib/theme/tokens';
+import { useHost } from './context';
 
 /** Shown when a screen throws or the app cannot open. It relies on nothing that could have failed. */
 export function RecoveryPage({ error, retry }: ErrorBoundaryProps) {
   const palette = useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
+  const host = useHost();
   useEffect(() => void SplashScreen.hideAsync(), []);
+
+  async function tryAgain() {
+    // An open sheet may be what threw, and would only throw again.
+    const app = await host.open().catch(() => null);
+    app?.follower.stop();
+    app?.tools.closeAll();
+    await app?.transfer.dismiss();
+    await retry();
+  }
   return (
     <PaletteContext value={palette}>
       <View style={{ flex: 1, justifyContent: 'center', backgroundColor: palette.page }}>
@@ -22,7 +33,7 @@ export function RecoveryPage({ error, retry }: ErrorBoundaryProps) {
           <Text variant="small" tone="softInk" centered selectable numberOfLines={6}>
             {error.message}
           </Text>
-          <Button kind="primary" label="Try again" onPress={retry} />
+          <Button kind="primary" label="Try again" onPress={tryAgain} />
         </StateView>
       </View>
     </PaletteContext>

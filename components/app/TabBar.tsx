@@ -7,6 +7,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/components/ui/theme';
 import { useApp } from './context';
+import { useTabBarHeight } from './useTabBarHeight';
 
 const TABS: { route: string; label: string; icon: IconName }[] = [
   { route: 'index', label: 'Map', icon: 'map-outline' },
@@ -23,7 +24,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   if (toolOpen && current === 'index') return null;
 
   return (
-    <View style={{ backgroundColor: palette.card, paddingBottom: insets.bottom }}>
+    <View
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.height > 0 && useTabBarHeight.setState(Math.floor(layout.height), true)
+      }
+      style={[styles.bar, { backgroundColor: palette.card, paddingBottom: insets.bottom }]}
+    >
       <RecordingBar />
       <View role="tablist" style={[styles.tabs, { borderColor: palette.line }]}>
         {TABS.map(({ route, label, icon }) => {
@@ -59,6 +65,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
+  bar: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   tabs: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 4 },
   mark: { width: 20, height: 3, borderRadius: 2 },

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,6 +5,7 @@ import { useApp, useLibrary } from '@/components/app/context';
 import { useGoToMap } from '@/components/map/hooks';
 import { Button, HeaderButton } from '@/components/ui/Button';
 import { Figures } from '@/components/ui/Figures';
+import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { StateView } from '@/components/ui/StateView';
 import { usedBytes } from '@/lib/areas/usedBytes';
@@ -14,8 +14,6 @@ import { SPACE } from '@/lib/theme/tokens';
 import { formatBytes, UNKNOWN } from '@/lib/units/format';
 import { AreaCard } from './AreaCard';
 import { useFreeBytes } from './useFreeBytes';
-
-const STAY_AT_TOP = { disabled: true };
 
 export function AreasScreen() {
   const goToMap = useGoToMap();
@@ -33,12 +31,13 @@ export function AreasScreen() {
         areas.length > 0 && <HeaderButton label="New area" icon="add" onPress={chooseArea} />
       }
     >
-      <FlashList
+      <List
         data={newestFirst}
-        keyExtractor={({ id }) => id}
+        initialNumToRender={2}
+        maxToRenderPerBatch={2}
         renderItem={({ item }) => (
           <View style={styles.item}>
-            <AreaCard key={item.id} area={item} />
+            <AreaCard area={item} />
           </View>
         )}
         ListHeaderComponent={Storage}
@@ -51,8 +50,6 @@ export function AreasScreen() {
             <Button kind="primary" label="Download area" onPress={chooseArea} />
           </StateView>
         }
-        maintainVisibleContentPosition={STAY_AT_TOP}
-        contentContainerStyle={styles.list}
       />
     </Screen>
   );
@@ -90,6 +87,5 @@ function Storage() {
 }
 
 const styles = StyleSheet.create({
-  list: { padding: SPACE.lg, paddingTop: SPACE.sm },
   item: { paddingTop: SPACE.md },
 });

@@ -1,17 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useApp, useLibrary } from '@/components/app/context';
 import { useBackButton } from '@/components/app/hooks';
 import { useGoToMap } from '@/components/map/hooks';
 import { Button, HeaderButton } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Card';
+import { List } from '@/components/ui/List';
 import { Page, Screen } from '@/components/ui/Screen';
 import { Loading, StateView } from '@/components/ui/StateView';
 import { filtered, sorted, type Filter, type Listed, type Order } from '@/lib/items/listing';
 import type { Table } from '@/lib/storage/pagedTable';
-import { SPACE } from '@/lib/theme/tokens';
 import { KIND_NAMES, type ItemKind } from '@/lib/types/itemType';
 import { formatNumber } from '@/lib/units/format';
 import { detailOf, ItemRow } from './ItemRow';
@@ -20,7 +18,6 @@ import { SelectionActions } from './SelectionActions';
 import { useOrigin } from './useOrigin';
 
 const NO_FILTER: Filter = { text: '', typeId: null, owner: 'all' };
-const STAY_AT_TOP = { disabled: true };
 
 /** The flags or trails as they were when the tab last showed, so that a hidden tab does no sorting. */
 function useItems(kind: ItemKind, focused: boolean) {
@@ -44,9 +41,17 @@ export function ItemList({ kind, empty }: { kind: ItemKind; empty: ReactNode }) 
   const stopSelecting = () => setSelected(null);
   useBackButton(focused && selected !== null, stopSelecting);
 
+  // Sorting thousands takes a moment, which comes after the screen has answered the tap.
+  const sorting = useDeferredValue(
+    useMemo(() => ({ items, order, origin }), [items, order, origin]),
+    null,
+  );
   const inOrder = useMemo(
-    () => sorted(items, order, origin ?? map.state.getState().view),
-    [items, order, origin, map],
+    () =>
+      sorting
+        ? sorted(sorting.items, sorting.order, sorting.origin ?? map.state.getState().view)
+        : [],
+    [sorting, map],
   );
   const applied = useDeferredValue(filter);
   const { shown, counts, total } = useMemo(() => filtered(inOrder, applied), [inOrder, applied]);
@@ -96,7 +101,7 @@ export function ItemList({ kind, empty }: { kind: ItemKind; empty: ReactNode }) 
         )
       }
     >
-      {!ready ? (
+      {!ready || (items.length > 0 && inOrder.length === 0) ? (
         <Loading label={`Reading your ${kind}s…`} />
       ) : items.length === 0 ? (
         <Page>{empty}</Page>
@@ -107,10 +112,9 @@ export function ItemList({ kind, empty }: { kind: ItemKind; empty: ReactNode }) 
             onOrder={setOrder}
             onFilter={(change) => setFilter({ ...filter, ...change })}
           />
-          <FlashList
+          <List
             key={order}
             data={shown}
-            keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
               <ItemRow
                 item={item}
@@ -125,16 +129,9 @@ export function ItemList({ kind, empty }: { kind: ItemKind; empty: ReactNode }) 
                 <Button label="Clear the filter" onPress={() => setFilter(NO_FILTER)} />
               </StateView>
             }
-            maintainVisibleContentPosition={STAY_AT_TOP}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.list}
           />
         </>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
-});

@@ -1,9 +1,9 @@
-import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp, useLibrary, useMapState, useSetting } from '@/components/app/context';
 import { SettingSwitch } from '@/components/settings/SettingSwitch';
 import { TypeBadge } from '@/components/types/TypeBadge';
 import { Heading, Rows } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -45,7 +45,7 @@ export function LayersSheet() {
         <SettingSwitch setting="showUtmGrid" title="UTM grid" icon="grid-outline" />
       </Rows>
       {KINDS.map((kind) => (
-        <Fragment key={kind}>
+        <Deferred key={kind}>
           <Heading>{`${KIND_NAMES[kind]}s`}</Heading>
           <Rows>
             {typesOfKind(types, kind).map((type) => (
@@ -59,7 +59,7 @@ export function LayersSheet() {
               />
             ))}
           </Rows>
-        </Fragment>
+        </Deferred>
       ))}
     </MapSheet>
   );

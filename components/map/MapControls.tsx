@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useApp, useMapState } from '@/components/app/context';
+import { useTabBarHeight } from '@/components/app/useTabBarHeight';
 import { StatusStrip } from '@/components/position/StatusStrip';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
@@ -22,7 +23,8 @@ const FOOTER = { alone: 36, withStrip: 104 };
 export function MapControls() {
   const { map, tools } = useApp();
   const top = useSafeAreaInsets().top + SPACE.md;
-  const covered = useMapState((state) => state.covered.bottom);
+  const tabBar = useTabBarHeight();
+  const covered = useMapState((state) => state.covered.bottom) || tabBar;
   const room = useMapState((state) => state.view.height) - covered - top;
   const open = useStore(tools.state, (stack) => stack[stack.length - 1]?.kind);
   useEffect(() => map.cover({ top: top + TARGET.button }), [map, top]);

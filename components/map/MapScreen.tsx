@@ -19,24 +19,25 @@ import { MapControls } from './MapControls';
 import { ToolSheets } from './ToolSheets';
 import { UtmGrid } from './UtmGrid';
 
-export function MapScreen() {
-  return (
-    <View style={[LAYOUT.fill, { overflow: 'hidden' }]}>
-      <LinkedView />
-      <MapStatusBar />
-      <BaseMap />
-      <UtmGrid />
-      <AreaOutlines />
-      <TrailLines />
-      <RecordingLine />
-      <FlagMarkers />
-      <PositionMarker />
-      <MapCanvas />
-      <MapControls />
-      <ToolSheets />
-    </View>
-  );
-}
+/** Each part follows its own state, so none needs to be drawn again when the route changes. */
+export const MapScreen = () => PARTS;
+
+const PARTS = (
+  <View style={[LAYOUT.fill, { overflow: 'hidden' }]}>
+    <LinkedView />
+    <MapStatusBar />
+    <BaseMap />
+    <UtmGrid />
+    <AreaOutlines />
+    <TrailLines />
+    <RecordingLine />
+    <FlagMarkers />
+    <PositionMarker />
+    <MapCanvas />
+    <MapControls />
+    <ToolSheets />
+  </View>
+);
 
 /** `?lat=&lon=&zoom=` centers the map once. Left in place, it would undo every later move. */
 function LinkedView() {

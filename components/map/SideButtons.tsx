@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useApp, useMapState } from '@/components/app/context';
 import { useDropFlag } from '@/components/flags/useDropFlag';
 import { useWithFix } from '@/components/position/useWithFix';
+import { isInUs } from '@/lib/geo/usExtent';
 import { WALKING_ZOOM } from '@/lib/map/mapControl';
 import type { ToolKind } from '@/lib/map/tools';
 import { MAP_COLORS, SPACE } from '@/lib/theme/tokens';
@@ -29,7 +30,7 @@ const BUTTONS_BESIDE: Partial<Record<ToolKind, number>> = {
 };
 
 export function SideButtons({ most }: { most: number }) {
-  const { map, tools, recorder } = useApp();
+  const { map, notices, tools, recorder } = useApp();
   const source = useMapState((state) => state.source);
   const following = useMapState((state) => state.following);
   const recording = useStore(recorder.state, ({ status }) => status !== 'idle');
@@ -40,7 +41,10 @@ export function SideButtons({ most }: { most: number }) {
   const dropFlag = useDropFlag();
   const flagging = useWithFix((fix) => dropFlag(fix, { elevationM: fix.elevationM }));
   const centering = useWithFix(
-    (fix) => map.follow(fix, Math.max(map.state.getState().view.zoom, WALKING_ZOOM)),
+    (fix) =>
+      isInUs(fix)
+        ? map.follow(fix, Math.max(map.state.getState().view.zoom, WALKING_ZOOM))
+        : notices.show({ text: 'You are outside the United States, beyond the edge of the map' }),
     'any',
   );
 

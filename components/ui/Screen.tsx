@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/lib/theme/tokens';
 import { IconButton } from './Button';
+import { Deferred } from './Deferred';
 import { Dock } from './Dock';
 import { Text } from './Text';
 import { LAYOUT, usePalette } from './theme';
@@ -49,7 +50,7 @@ export function Screen({ title, tab, headerActions, actions, children }: Props) 
 /** A screen's padded, scrolling content. */
 export const Page = ({ children }: { children: ReactNode }) => (
   <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
-    {children}
+    <Deferred>{children}</Deferred>
   </ScrollView>
 );
 
