@@ -21,7 +21,7 @@ import { MissingFlag } from './MissingFlag';
 import { PositionFields } from './PositionFields';
 import { usePositionForm } from './usePositionForm';
 
-/** Moved farther than this, a flag's old elevation is some other place's. */
+/** Moved farther than this, the elevation that a new flag was given is some other place's. */
 const SAME_GROUND_M = 30;
 
 /** `?id=` edits a flag; `?lat=&lon=` makes one, perhaps with a `name` and an `ele` in meters. */
@@ -88,7 +88,7 @@ function FlagEditor({ flag, isNew }: { flag: Flag; isNew: boolean }) {
   async function save(then: (saved: Flag) => void) {
     setChecked(true);
     if (!at || errors.name || typeof elevationM === 'string') return;
-    const moved = distanceM(at, flag) > SAME_GROUND_M;
+    const moved = isNew && distanceM(at, flag) > SAME_GROUND_M;
     const keptFt = moved ? toFeet((await app.grids.heightsAt([at]))[0]) : flag.elevationFt;
     const elevationFt = elevationM === undefined ? keptFt : toFeet(elevationM);
     const next = {

@@ -23,8 +23,9 @@ import { WALKING_ZOOM } from '@/lib/map/mapControl';
 import { beeline } from '@/lib/position/positionScene';
 import { modeOf, travelMs } from '@/lib/routing/travel';
 import { CORNER, MAP_COLORS, SPACE } from '@/lib/theme/tokens';
+import { formatClimb } from '@/lib/trails/profile';
 import { typeOf } from '@/lib/types/itemType';
-import { compassPoint, formatDistance, formatDuration, formatHeight } from '@/lib/units/format';
+import { compassPoint, formatDistance, formatDuration } from '@/lib/units/format';
 
 const AT_THE_END_M = 15;
 const wayBackPart = beeline('way-back');
@@ -40,7 +41,7 @@ export function FollowTool() {
   const otherTrailOpen = useStore(tools.state, (stack) =>
     stack.some(({ kind }) => kind === 'trail'),
   );
-  const trail = goal && 'trailId' in goal ? trails.get(goal.trailId) : undefined;
+  const trail = goal && !goal.backtrackFrom ? trails.get(goal.trailId) : undefined;
   const name = trail?.name ?? 'Backtrack';
   const gaps = useGaps(course);
 
@@ -95,7 +96,7 @@ export function FollowTool() {
               {
                 icon: 'trending-up-outline',
                 label: 'Climb left',
-                value: formatHeight(left?.climbLeftM ?? null, units),
+                value: formatClimb(course, left?.climbLeftM, units),
               },
               { icon: 'time-outline', label: 'Time left', value: formatDuration(timeMs) },
             ]}

@@ -18,6 +18,7 @@ import {
   referencesNear,
   RESCUE_FORMATS,
 } from '@/lib/position/whereAmI';
+import { wait } from '@/lib/system/attempts';
 import { formatDuration, formatHeight } from '@/lib/units/format';
 import { FixWarning, NoFixView } from './LocationState';
 
@@ -40,7 +41,10 @@ function useReferences(fix: Fix) {
   const { library } = useApp();
   const lat = Math.round(fix.lat * 1e4) / 1e4;
   const lon = Math.round(fix.lon * 1e4) / 1e4;
-  const find = useCallback(() => referencesNear(library, { lat, lon }), [library, lat, lon]);
+  const find = useCallback(
+    (signal: AbortSignal) => wait(0, signal).then(() => referencesNear(library, { lat, lon })),
+    [library, lat, lon],
+  );
   return useLoaded(find).value ?? [];
 }
 

@@ -18,7 +18,7 @@ export function RecordSheet() {
   const { close } = useTool();
   const units = useSetting('units');
   const askForLocation = useAskForLocation();
-  const { status, pointCount, clock, lengthM, gainM, speedMps } = useRecording();
+  const { status, recording, pointCount, clock, lengthM, gainM, speedMps } = useRecording();
 
   async function start() {
     if (!(await askForLocation())) return;
@@ -50,7 +50,7 @@ export function RecordSheet() {
 
   function backtrack() {
     close();
-    void follower.start({ backtrackFrom: pointCount });
+    if (recording) void follower.start({ trailId: recording.id, backtrackFrom: pointCount });
   }
 
   return (

@@ -10,7 +10,7 @@ const SECTIONS = {
   'What leaves the phone': [
     'There is no account and no server. Your flags, trails and recordings leave only when you share them, or in your phone’s own backup.',
     'To draw or download a map, Hachure asks the U.S. Geological Survey for that ground.',
-    'A search sends what you type to USGS, with the map’s place to the nearest degree. A street address also goes to the Census Bureau.',
+    'A search sends what you type to USGS, with where you are to about the nearest degree. A street address also goes to the Census Bureau.',
     'Mapbox’s software draws the map. Its telemetry is switched off, but it still reports to Mapbox that it is in use.',
   ],
   Credits: [

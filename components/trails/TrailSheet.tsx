@@ -21,6 +21,7 @@ import { reachesUs } from '@/lib/geo/usExtent';
 import { straightMeters } from '@/lib/routing/route';
 import { modeOf, travelMs } from '@/lib/routing/travel';
 import { buildCourse } from '@/lib/trails/course';
+import { formatClimb } from '@/lib/trails/profile';
 import { reverseTrail } from '@/lib/trails/reverse';
 import type { Trail } from '@/lib/trails/trail';
 import { formatDistance, formatDuration, formatHeight } from '@/lib/units/format';
@@ -61,7 +62,7 @@ export function TrailSheet({ trail, tappedAt }: { trail: Trail; tappedAt?: LatLo
   );
 
   const { gainM, lossM, minEleM, maxEleM } = course?.figures ?? trail;
-  const height = (meters: number | null) => formatHeight(minEleM === null ? null : meters, units);
+
   const tookMs = trail.timing?.elapsedMs ?? trail.durationMs;
 
   return (
@@ -92,8 +93,16 @@ export function TrailSheet({ trail, tappedAt }: { trail: Trail; tappedAt?: LatLo
               label: 'Length',
               value: formatDistance(trail.lengthM, units),
             },
-            { icon: 'trending-up-outline', label: 'Gain', value: height(gainM) },
-            { icon: 'trending-down-outline', label: 'Loss', value: height(lossM) },
+            {
+              icon: 'trending-up-outline',
+              label: 'Gain',
+              value: formatClimb(course, gainM, units),
+            },
+            {
+              icon: 'trending-down-outline',
+              label: 'Loss',
+              value: formatClimb(course, lossM, units),
+            },
             {
               icon: 'time-outline',
               label: tookMs ? 'Time' : 'Est. time',
@@ -136,8 +145,8 @@ export function TrailSheet({ trail, tappedAt }: { trail: Trail; tappedAt?: LatLo
         </View>
         <Figures
           figures={[
-            { icon: 'arrow-down-outline', label: 'Lowest', value: height(minEleM) },
-            { icon: 'arrow-up-outline', label: 'Highest', value: height(maxEleM) },
+            { icon: 'arrow-down-outline', label: 'Lowest', value: formatHeight(minEleM, units) },
+            { icon: 'arrow-up-outline', label: 'Highest', value: formatHeight(maxEleM, units) },
             ...(trail.timing
               ? [
                   {

@@ -3,7 +3,7 @@ import type { Core } from '@/lib/core';
 import type { Grids } from '@/lib/elevation/grids';
 import { StorageFullError } from '@/lib/storage/errors';
 import { createQueue } from '@/lib/system/queue';
-import type { Stop } from '@/lib/system/systemService';
+import { createSwitch } from '@/lib/system/switch';
 import { ServerBusyError } from '@/lib/tiles/fetchTiles';
 import { isUnderWay, MAX_ZOOMS, missingTiles, type Extra, type MapArea } from './area';
 import { downloadExtras } from './downloadExtras';
@@ -39,7 +39,7 @@ export function createScheduler(core: Core, grids: Grids) {
   let chores = 0;
   let refusals = 0;
   let busy: ReturnType<typeof setTimeout> | undefined;
-  let letSleep: Stop | null = null;
+  const setAwake = createSwitch(services.system.holdAwake);
 
   function present(stored: MapArea, activeId?: string): MapArea {
     const area = { ...stored, ...unsaved.get(stored.id) };
@@ -59,9 +59,7 @@ export function createScheduler(core: Core, grids: Grids) {
       .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
     state.setState({ ...change, areas });
 
-    const awake = services.online.getState() && areas.some(isUnderWay);
-    if (!awake) letSleep?.();
-    letSleep = awake ? (letSleep ?? services.system.holdAwake()) : null;
+    setAwake(services.online.getState() && areas.some(isUnderWay));
 
     const next = areas.find((area) => area.state === 'queued');
     if (chores > 0 || !areas.some((area) => area.state === 'downloading')) running?.abort();

@@ -16,10 +16,8 @@ const OFF_TRAIL_M = 50;
 /** Nearer than the alert's distance, so that walking along the edge does not keep setting it off. */
 const BACK_ON_TRAIL_M = 30;
 
-/** A saved trail, or the first so many points of the recording, walked backward. */
-const goalSchema = z
-  .union([z.object({ trailId: z.string() }), z.object({ backtrackFrom: z.int() })])
-  .nullable();
+/** A trail or, with `backtrackFrom`, the first so many points of a recording, walked backward. */
+const goalSchema = z.object({ trailId: z.string(), backtrackFrom: z.int().optional() }).nullable();
 export type Goal = NonNullable<z.infer<typeof goalSchema>>;
 
 export interface Progress {
@@ -65,16 +63,20 @@ export async function openFollower(core: Core, recorder: Recorder, grids: Height
     });
   }
 
-  async function trackOf(wanted: Goal): Promise<Track | null> {
-    if ('trailId' in wanted) {
-      await library.loaded;
-      const trail = library.state.getState().trails.get(wanted.trailId);
-      return trail ? drape(grids, await library.track(trail)) : null;
-    }
-    const track = recorder.state.getState().recording?.track;
-    const points = track?.points.slice(0, wanted.backtrackFrom) ?? [];
-    const segmentStarts = track?.segmentStarts.filter((start) => start < points.length) ?? [];
-    return points.length > 0 ? reversedTrack({ points, segmentStarts }) : null;
+  async function savedTrack(trailId: string) {
+    await library.loaded;
+    const trail = library.state.getState().trails.get(trailId);
+    return trail ? library.track(trail) : null;
+  }
+
+  async function trackOf({ trailId, backtrackFrom }: Goal): Promise<Track | null> {
+    const { recording } = recorder.state.getState();
+    const track = recording?.id === trailId ? recording.track : await savedTrack(trailId);
+    if (!track || !backtrackFrom) return track && drape(grids, track);
+    return reversedTrack({
+      points: track.points.slice(0, backtrackFrom),
+      segmentStarts: track.segmentStarts.filter((start) => start < backtrackFrom),
+    });
   }
 
   async function prepare(wanted: Goal | null) {
@@ -87,7 +89,7 @@ export async function openFollower(core: Core, recorder: Recorder, grids: Height
     const course = track && (await buildCourse(track));
     if (goal.getState() !== wanted) return;
     if (!course) return goal.setState(null, true);
-    locate = createTracker(course, 'backtrackFrom' in wanted);
+    locate = createTracker(course, Boolean(wanted.backtrackFrom));
     seenUntil = 0;
     state.setState({ course });
     const { fix, stale } = position.state.getState();
@@ -96,6 +98,15 @@ export async function openFollower(core: Core, recorder: Recorder, grids: Height
 
   prepared = prepare(goal.getState());
   goal.subscribe((wanted) => void (prepared = prepare(wanted)));
+  let wasSaved: string | undefined;
+  function stopIfDeleted() {
+    const id = goal.getState()?.trailId;
+    const saved = library.state.getState().trails.get(id ?? '')?.id;
+    if (id && id === wasSaved && !saved) goal.setState(null, true);
+    wasSaved = saved;
+  }
+  goal.subscribe(stopIfDeleted);
+  library.state.subscribe(stopIfDeleted);
   position.state.subscribe((now, before) => now.fix && now.fix !== before.fix && take(now.fix));
 
   return {

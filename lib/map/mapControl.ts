@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { encloses, type Bbox } from '@/lib/geo/bbox';
-import { wrap180, type LatLon } from '@/lib/geo/sphere';
-import { isInUs, nearestInUs } from '@/lib/geo/usExtent';
+import { distanceM, wrap180, type LatLon } from '@/lib/geo/sphere';
+import { nearestInUs, reachesUs } from '@/lib/geo/usExtent';
 import type { MapSource } from '@/lib/tiles/mapSource';
 import { frame, hidesMap, type Covered, type Subject } from './framing';
 import type { CameraMove } from './mapView';
@@ -15,6 +15,8 @@ export const cameraSchema = z
 const LOWER_48: Camera = { lat: 39, lon: -97, zoom: 2.2, bearing: 0 };
 const MOVE_MS = 450;
 const REST_MS = 250;
+/** The view is saved this often on a walk, and not at every fix. */
+const SAVE_WHILE_FOLLOWING_M = 200;
 
 /** The zoom at which a topo sheet shows trails and a walk's worth of ground. */
 export const WALKING_ZOOM = 13;
@@ -92,15 +94,15 @@ export function createMapControl(lastCamera: StoreApi<Camera | null>, source: Ma
 
   function rest() {
     heading = null;
-    const { view } = state.getState();
+    const { view, following } = state.getState();
     const { lat, lon, zoom, bearing } = view;
-    const inside = isInUs(view) ? { lat, lon } : nearestInUs(view);
-    const { x, y } = toScreen(view, inside);
-    if (Math.hypot(x - view.width / 2, y - view.height / 2) > 1) {
+    const saved = lastCamera.getState() ?? LOWER_48;
+    const moved = distanceM(saved, view) > (following ? SAVE_WHILE_FOLLOWING_M : 1);
+    if (!visibleBoxes(view).some(reachesUs)) {
       subject = null;
       state.setState({ following: false });
-      moveTo({ ...inside, zoom, bearing });
-    } else if (lastCamera.getState() || Math.abs(zoom - LOWER_48.zoom) > 0.01) {
+      moveTo({ ...nearestInUs(view), zoom, bearing });
+    } else if (moved || Math.abs(zoom - saved.zoom) + Math.abs(bearing - saved.bearing) > 0.01) {
       lastCamera.setState({ lat, lon, zoom, bearing }, true);
     }
   }

@@ -54,6 +54,7 @@ export function createTools(library: Library) {
     /** Opens on top of everything, so that closing it returns there. */
     push: (tool: Tool) => keep((other) => other.kind !== tool.kind, tool),
     close: (kind: ToolKind) => keep((tool) => tool.kind !== kind),
+    closeAll: () => keep(() => false),
     /** At a tap on bare map: closes the topmost tool unless it holds work. */
     putAway: () => keep((tool) => isWork(tool) || tool !== state.getState().at(-1)),
   };

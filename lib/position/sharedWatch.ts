@@ -1,19 +1,11 @@
+import { createSwitch } from '@/lib/system/switch';
 import type { Stop } from '@/lib/system/systemService';
 
 /** One watcher for any number of users. It runs only while it has a user and is `allowed`. */
 export function createSharedWatch(start: () => Stop, allowed: () => boolean) {
   const users = new Set<object>();
-  let stop: Stop | null = null;
-
-  function update() {
-    const wanted = users.size > 0 && allowed();
-    if (wanted && !stop) {
-      stop = start();
-    } else if (!wanted && stop) {
-      stop();
-      stop = null;
-    }
-  }
+  const setRunning = createSwitch(start);
+  const update = () => setRunning(users.size > 0 && allowed());
 
   return {
     update,

@@ -2,7 +2,7 @@ import { FORMAT_NAMES, printCoordinates } from '@/lib/coordinates/print';
 import { nearestWithin } from '@/lib/flags/markers';
 import { givenNumber, UNNAMED_FLAG } from '@/lib/flags/flag';
 import { UNNAMED_TRAIL } from '@/lib/features/survey';
-import { nearestIn } from '@/lib/geo/bbox';
+import { boundsOf, contains, nearestIn, padded } from '@/lib/geo/bbox';
 import { bearingDeg, distanceM, type LatLon } from '@/lib/geo/sphere';
 import type { Units } from '@/lib/settings/settings';
 import type { Library } from '@/lib/storage/library';
@@ -61,10 +61,11 @@ async function nearestTrail(library: Library, to: LatLon): Promise<Reference | u
 /** The nearest named flag and the nearest point of a named trail. */
 export async function referencesNear(library: Library, at: LatLon): Promise<Reference[]> {
   await library.loaded;
+  const reach = padded(boundsOf([at]), REACH_M);
   const named = library.state
     .getState()
     .flags.all()
-    .filter((flag) => flag.name !== UNNAMED_FLAG && !givenNumber(flag));
+    .filter((flag) => contains(reach, flag) && flag.name !== UNNAMED_FLAG && !givenNumber(flag));
   const flag = nearestWithin(named, at, REACH_M);
   const references = [
     flag && ({ ...flag, kind: 'flag' } as const),

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Core } from '@/lib/core';
 import { createQueue } from '@/lib/system/queue';
-import type { Stop } from '@/lib/system/systemService';
+import { createSwitch } from '@/lib/system/switch';
 import type { Recorder } from './recorder';
 
 /**
@@ -23,7 +23,8 @@ export function attendRecorder(
   const inTurn = createQueue();
   /** What the task was last asked to do. It outlives the app, so at first that is not known. */
   let asked: boolean | null = null;
-  let stopWatching: Stop | null = null;
+  const setWatching = createSwitch(position.watchFix);
+  const setAwake = createSwitch(services.system.holdAwake);
 
   async function setTask() {
     const wanted = wantsTask();
@@ -38,10 +39,11 @@ export function attendRecorder(
 
   function update() {
     const recording = recorder.state.getState().status === 'recording';
-    if (!recording) stopWatching?.();
-    stopWatching = recording ? (stopWatching ?? position.watchFix()) : null;
+    setWatching(recording);
     void inTurn(async () => {
       await setTask();
+      // Without the task, a screen that dozed off would pause the recording.
+      setAwake(recording && !inBackground.getState());
       if (foreground.getState()) await recorder.resume('offScreen');
       else if (!inBackground.getState()) await recorder.pause('offScreen');
     });

@@ -26,15 +26,13 @@ export function createPlaceLookup({ places, online }: Pick<Services, 'places' | 
 
     state.setState({ status: 'searching' });
     await wait(TYPING_PAUSE_MS, signal);
+    const show = (status: Lookup['status'], found: Place[]) =>
+      signal.aborted || state.setState({ status, places: rankPlaces(found, text, near) });
     // A little past the search's own time-out, at which it hands over what did answer.
     const found = await withDeadline(SEARCH_TIMEOUT_MS + 200, signal, (own) =>
-      places.search(text, { signal: own, near }),
+      places.search(text, { signal: own, near, onFound: (soFar) => show('searching', soFar) }),
     ).catch(() => null);
-    if (signal.aborted) return;
-    state.setState({
-      status: found ? 'answered' : 'unreachable',
-      places: rankPlaces(found ?? [], text, near),
-    });
+    show(found ? 'answered' : 'unreachable', found ?? []);
   }
 
   return { state, lookUp, cancel: () => latest.abort() };

@@ -10,7 +10,15 @@ export interface Place extends LatLon {
   state: string | null;
 }
 
+interface SearchOptions {
+  signal?: AbortSignal;
+  /** Places around here are not missed, however common their name. */
+  near?: LatLon;
+  /** Is given all that has been found so far, while slower parts of the search go on. */
+  onFound?(places: Place[]): void;
+}
+
 export interface PlaceSearch {
-  /** Rejects when errors or the time-out leave nothing to show. Places `near` are not missed. */
-  search(text: string, options?: { signal?: AbortSignal; near?: LatLon }): Promise<Place[]>;
+  /** Rejects when errors or the time-out leave nothing to show. */
+  search(text: string, options?: SearchOptions): Promise<Place[]>;
 }

@@ -27,9 +27,11 @@ export async function buildCourse(track: Track) {
   const lostM = new Float64Array(points.length);
   const starts = new Set(track.segmentStarts);
   const pace = createPacer();
+  let heightlessM = 0;
   for (let at = 0; at < points.length; at++) {
     if (starts.has(at)) tally.startSegment();
     tally.add(points[at]);
+    if (at > 0 && points[at].eleM === null) heightlessM += line.alongM[at] - line.alongM[at - 1];
     gainedM[at] = tally.gainM;
     lostM[at] = tally.lossM;
     if (at % 2048 === 0) await pace();
@@ -55,6 +57,8 @@ export async function buildCourse(track: Track) {
     track,
     line,
     figures: tally as Pick<Tally, 'lengthM' | 'gainM' | 'lossM' | 'minEleM' | 'maxEleM'>,
+    /** A twentieth or more of its length has no elevation. */
+    lacksHeights: heightlessM > line.lengthM / 20,
     elevationAt: (alongM: number) => elevationAt(line.positionAt(alongM)),
 
     spotAt(alongM: number): Spot {

@@ -1,6 +1,6 @@
 import { roundDown } from '@/lib/map/scaleBar';
 import type { Units } from '@/lib/settings/settings';
-import { formatNumber, LONG_UNIT, SHORT_UNIT } from '@/lib/units/format';
+import { formatHeight, formatNumber, LONG_UNIT, SHORT_UNIT, UNKNOWN } from '@/lib/units/format';
 import type { Course } from './course';
 
 const SAMPLES = 160;
@@ -30,6 +30,16 @@ function ticks(low: number, high: number, step: number, unit: string): Tick[] {
       formatNumber(low + at * step, step < 1 && at > 0 ? 1 : 0) +
       (at === count - 1 ? ` ${unit}` : ''),
   }));
+}
+
+/** Where part of a course has no elevations, its climb is known only to be at least so much. */
+export function formatClimb(
+  course: Course | null | undefined,
+  meters: number | null | undefined,
+  units: Units,
+) {
+  if (!course || course.figures.minEleM === null) return UNKNOWN;
+  return (course.lacksHeights ? '≥ ' : '') + formatHeight(meters ?? 0, units);
 }
 
 /** Null for a trail without elevations or without length. */

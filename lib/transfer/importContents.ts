@@ -10,6 +10,7 @@ import { cutName, edited, NAME_LIMIT, newId, NOTES_LIMIT, nowIso } from '@/lib/s
 import type { Draft, Library, Tables } from '@/lib/storage/library';
 import { createPacer } from '@/lib/system/pacer';
 import { fingerprintOf } from '@/lib/trails/summary';
+import type { Trail } from '@/lib/trails/trail';
 import { itemsOfKind, typeNamed } from '@/lib/types/editTypes';
 import { currentTypeId, type ItemKind } from '@/lib/types/itemType';
 import { toFeet } from '@/lib/units/format';
@@ -90,14 +91,14 @@ export async function previewContents(library: Library, contents: Contents): Pro
   await library.loaded;
   const stored = library.state.getState();
   const waypoints = await newWaypoints(contents.waypoints, stored.flags.all());
-  const fingerprints = new Set(
-    stored.trails.all().map((trail) => `${trail.fingerprint} ${trail.name}`),
-  );
+  const byShape = groupBy(stored.trails.all(), (trail) => trail.fingerprint);
   const pace = createPacer();
   const trails: FileTrail[] = [];
   for (const trail of contents.trails) {
-    if (!fingerprints.has(`${fingerprintOf(trail.track)} ${cutName(trail.name ?? UNNAMED_TRAIL)}`))
-      trails.push(trail);
+    // One that the user has edited may have been renamed since it came from this file.
+    const isSame = ({ name, editedAt }: Trail) =>
+      editedAt || name === cutName(trail.name ?? UNNAMED_TRAIL);
+    if (!byShape.get(fingerprintOf(trail.track))?.some(isSame)) trails.push(trail);
     await pace();
   }
   const outside = [...waypoints, ...trails.map(({ track }) => track.points[0])].filter(

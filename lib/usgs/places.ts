@@ -78,7 +78,7 @@ export function createLivePlaceSearch(hosts: Hosts, timeoutMs = SEARCH_TIMEOUT_M
   }
 
   return {
-    async search(text, { signal, near } = {}) {
+    async search(text, { signal, near, onFound } = {}) {
       const readings = readQuery(text);
       const asks: ((signal: AbortSignal) => Promise<Found>)[] = [];
       const askNames = (layer: Layer, match: 'exact' | 'prefix', within = {}) => {
@@ -116,14 +116,18 @@ export function createLivePlaceSearch(hosts: Hosts, timeoutMs = SEARCH_TIMEOUT_M
         );
       }
 
+      const places = new Map<string, Place>();
+      function take(found: Found) {
+        for (const [id, place] of found) if (!places.has(id)) places.set(id, place);
+        if (found.length > 0) onFound?.([...places.values()]);
+      }
       const answers = await Promise.all(
-        asks.map((ask) => withDeadline(timeoutMs, signal, ask).catch(() => null)),
+        asks.map((ask) => withDeadline(timeoutMs, signal, ask).then(take, () => null)),
       );
-      const places = new Map(answers.flatMap((found) => found ?? []).reverse());
       // "Nothing found" is true only if names and addresses were all searched. Parks are a bonus.
       const needed = answers.slice(0, -PUBLIC_LANDS.length);
       if (places.size === 0 && needed.includes(null)) throw new Error('The search got no answer');
-      return [...places.values()].reverse();
+      return [...places.values()];
     },
   };
 }

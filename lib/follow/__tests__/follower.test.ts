@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { destination } from '@/lib/geo/sphere';
-import { addTrail, near, pathThrough, trackOf } from '@/test/builders';
+import { removeItems } from '@/lib/items/removeItems';
+import { addTrail, near, pathThrough, rows, trackOf } from '@/test/builders';
 import { gaussian, seededRandom } from '@/test/random';
 import { createDisk } from '@/test/standIns/disk';
 import { startPhone } from '@/test/standIns/phone';
@@ -135,6 +136,12 @@ test('following carries on after a restart with no screen, and does not repeat i
   expect(again.services.system.vibrations).toBe(0);
 });
 
+test('deleting the trail ends following it', async () => {
+  const app = await following(pathThrough(SHAPES['a loop']));
+  await removeItems(app, rows(app, 'trails'));
+  expect([app.follower.goal.getState(), app.tools.state.getState()]).toEqual([null, []]);
+});
+
 test('Backtrack leads home along the recording, even when the user wanders the wrong way', async () => {
   const app = await startPhone();
   await app.recorder.start();
@@ -144,7 +151,8 @@ test('Backtrack leads home along the recording, even when the user wanders the w
     [500, 300],
   ]);
   await walk(app, out);
-  await app.follower.start({ backtrackFrom: app.recorder.state.getState().pointCount });
+  const { recording, pointCount } = app.recorder.state.getState();
+  await app.follower.start({ trailId: recording.id, backtrackFrom: pointCount });
   const steps = await walk(app, [...out.slice(40).reverse(), ...out.slice(40, 51)]);
   expect([steps[0].leftM, steps[40].leftM, steps.at(-1).leftM].map(Math.round)).toEqual([
     800, 400, 500,

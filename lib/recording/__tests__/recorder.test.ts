@@ -223,6 +223,7 @@ test.each([
       status: 'recording',
       missed: { cause: 'offScreen', ms: 90_000 },
     });
+    expect(app.services.system.awakeHolds).toBe(1);
 
     await app.recorder.pause();
     [false, true].forEach((shown) => app.services.foreground.setState(shown, true));

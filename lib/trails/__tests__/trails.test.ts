@@ -6,7 +6,7 @@ import { seededRandom } from '@/test/random';
 import { startPhone } from '@/test/standIns/phone';
 import { buildCourse } from '../course';
 import { createTrailDrawer, trailNear } from '../drawnTrails';
-import { profileOf } from '../profile';
+import { formatClimb, profileOf } from '../profile';
 import { reversedTrack } from '../reverse';
 import { summarizeTrack } from '../summary';
 
@@ -71,6 +71,20 @@ test('a profile has round labels in the user’s units, and a trail without elev
   expect(labelsIn('metric')).toEqual(['0 1 2 3 4 km', '2,000 2,200 2,400 m']);
   expect(labelsIn('imperial')).toEqual(['0 1 2 mi', '6,500 7,000 7,500 8,000 ft']);
   expect(profileOf(await buildCourse(trackOf(withHeights([null, null]))), 'metric')).toBeNull();
+});
+
+test('the climb of a trail that is partly without elevations is given as a least value', async () => {
+  const climbOf = async (heights) =>
+    formatClimb(await buildCourse(trackOf(withHeights(heights))), 30, 'metric');
+  expect(
+    await Promise.all(
+      [
+        [0, 30],
+        [0, 30, null],
+        [null, null],
+      ].map(climbOf),
+    ),
+  ).toEqual(['30 m', '≥ 30 m', '—']);
 });
 
 test('reversing keeps segments and straight legs where they are on the ground', () => {

@@ -258,8 +258,8 @@ test.skipIf(!hasSamples)(
       layers: { Trails: segments.map((each) => asRow(each)), Trailheads },
       fault: ({ pathname }) => /3DEP/.test(pathname) && 504,
     });
-    await download(app, { bbox: [-120, 37.4, -119.5, 38.3], maxZoom: 12 });
-    await download(app, { bbox: [-119.6, 37.4, -119, 38.3], maxZoom: 12 });
+    await download(app, { bbox: [-120, 37.4, -119.5, 38.4], maxZoom: 12 });
+    await download(app, { bbox: [-119.6, 37.4, -119, 38.4], maxZoom: 12 });
 
     const trails = rows(app, 'trails');
     const sourceM = segments.reduce(
