@@ -1,6 +1,6 @@
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -46,6 +46,11 @@ function Toast({ notice }: { notice: Notice }) {
     );
     return () => clearTimeout(timer);
   }, [notice, dismiss]);
+
+  useEffect(() => {
+    // `aria-live` does nothing on iOS.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
 
   const tone = failure ? 'danger' : 'page';
   return (

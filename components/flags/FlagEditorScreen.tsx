@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { useApp, useLibrary, useSetting } from '@/components/app/context';
 import { TypePicker } from '@/components/types/TypePicker';
 import { Button } from '@/components/ui/Button';
@@ -157,7 +158,8 @@ function FlagEditor({ flag, isNew }: { flag: Flag; isNew: boolean }) {
           value={form.elevation}
           onChange={(elevation) => setForm({ ...form, elevation })}
           error={checked ? errors.elevation : undefined}
-          keyboardType="numbers-and-punctuation"
+          // Death Valley needs a minus sign, which iOS's numeric pad lacks.
+          keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
         />
         <TypePicker
           kind="flag"

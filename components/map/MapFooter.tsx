@@ -16,7 +16,7 @@ export function MapFooter({ withBadge }: { withBadge: boolean }) {
   const scale = useMapState(useShallow(({ view }) => scaleBar(metersPerPoint(view), 96, units)));
   return (
     <View style={[LAYOUT.line, LAYOUT.untouchable, styles.footer]}>
-      <View role="img" aria-label={`Scale: ${scale.label}`} style={styles.paper}>
+      <View accessible role="img" aria-label={`Scale: ${scale.label}`} style={styles.paper}>
         <Text maxFontSizeMultiplier={1} numberOfLines={1} bold style={styles.print}>
           {scale.label}
         </Text>

@@ -41,6 +41,7 @@ export function MapHandle({ label, at, onDrag, onDrop, children }: Props) {
   return (
     <GestureDetector gesture={drag}>
       <View
+        accessible
         role="img"
         aria-label={label}
         collapsable={false}

@@ -45,6 +45,7 @@ export function Arrow({ bearingDeg, size, tone = 'accent', withDial }: Props) {
   const degrees = arrowDeg(Math.round(bearingDeg), heading);
   return (
     <View
+      accessible
       role="img"
       aria-label={`Direction arrow: ${formatBearing(degrees)}`}
       style={{ width: size, height: size, overflow: 'hidden' }}

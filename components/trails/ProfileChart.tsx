@@ -55,7 +55,8 @@ export function ProfileChart({ course, gaps, alongM, heading, onDrag }: Props) {
     <GestureDetector gesture={drag}>
       <View
         accessible
-        role={onDrag ? 'slider' : 'img'}
+        // iOS gives `role="slider"` no trait.
+        accessibilityRole={onDrag ? 'adjustable' : 'image'}
         aria-label="Elevation profile"
         {...(onDrag && slider)}
         accessibilityActions={ADJUSTMENTS}

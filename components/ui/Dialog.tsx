@@ -1,16 +1,10 @@
 import { Fragment, useEffect, useId, type ReactNode } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { useBackButton } from '@/components/app/hooks';
 import { CORNER, SPACE } from '@/lib/theme/tokens';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Button } from './Button';
 import { Dock } from './Dock';
 import { SheetTitle } from './Sheet';
@@ -62,8 +56,7 @@ export function Dialog({ children, actions, ...heading }: Props) {
   const { top } = useSafeAreaInsets();
   useBackButton(true, heading.onClose);
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <AboveKeyboard
       role="dialog"
       aria-modal
       aria-label={`${heading.title} sheet`}
@@ -86,7 +79,7 @@ export function Dialog({ children, actions, ...heading }: Props) {
         </ScrollView>
       </View>
       <Dock>{actions}</Dock>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

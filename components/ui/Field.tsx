@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { CORNER, SPACE, TARGET } from '@/lib/theme/tokens';
+import { CORNER, PALETTES, SPACE, TARGET } from '@/lib/theme/tokens';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Note, Text } from './Text';
@@ -23,6 +23,7 @@ function Input({ label, onChange, error, style, ...rest }: Props) {
       onChangeText={onChange}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
+      keyboardAppearance={palette === PALETTES.dark ? 'dark' : 'light'}
       placeholderTextColor={palette.softInk}
       maxFontSizeMultiplier={1.6}
       style={[

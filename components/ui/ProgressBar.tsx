@@ -5,6 +5,7 @@ export function ProgressBar({ label, share }: { label: string; share: number }) 
   const palette = usePalette();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

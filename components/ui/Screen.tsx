@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/lib/theme/tokens';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
-import { Deferred } from './Deferred';
 import { Dock } from './Dock';
 import { Text } from './Text';
 import { LAYOUT, usePalette } from './theme';
@@ -25,8 +25,8 @@ export function Screen({ title, tab, headerActions, actions, children }: Props) 
   const palette = usePalette();
   const { top } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <AboveKeyboard
+      aboveTabs={tab}
       style={[LAYOUT.fill, { backgroundColor: palette.page, paddingTop: top }]}
     >
       <View style={[styles.header, tab && styles.tabHeader]}>
@@ -43,14 +43,14 @@ export function Screen({ title, tab, headerActions, actions, children }: Props) 
       </View>
       <View style={LAYOUT.fill}>{children}</View>
       <Dock aboveTabs={tab}>{actions}</Dock>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
 /** A screen's padded, scrolling content. */
 export const Page = ({ children }: { children: ReactNode }) => (
   <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
-    <Deferred>{children}</Deferred>
+    {children}
   </ScrollView>
 );
 

@@ -1,14 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import { Keyboard, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, SPACE } from '@/lib/theme/tokens';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { Dock } from './Dock';
 import { Tappable } from './Tappable';
@@ -102,12 +97,7 @@ export function Sheet({
   }, [covered, onCover]);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      role="region"
-      aria-label={`${heading.title} sheet`}
-      style={LAYOUT.overlay}
-    >
+    <AboveKeyboard role="region" aria-label={`${heading.title} sheet`} style={LAYOUT.overlay}>
       <View style={styles.room} onLayout={measureRoom}>
         <BottomSheet
           index={index}
@@ -146,7 +136,7 @@ export function Sheet({
       <View onLayout={measureDock}>
         <Dock>{actions}</Dock>
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
