@@ -2,6 +2,7 @@ import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { strFromU8, strToU8 } from 'fflate';
 import { LABEL_FONT } from '@/lib/map/symbols';
+import { createPacer } from '@/lib/system/pacer';
 import { phoneFiles } from '../files';
 
 const FOLDER = 'glyphs';
@@ -36,9 +37,11 @@ export async function installGlyphs(glyphs: Record<string, number>) {
   const installed = await phoneFiles.read(STAMP_PATH);
   if (installed && strFromU8(installed) === stamp) return;
 
+  const pace = createPacer();
   for (const range of RANGES) {
     const bytes = range in glyphs ? await bundledRange(glyphs[range]) : blankRange(range);
     await phoneFiles.write(`${FOLDER}/${LABEL_FONT}/${range}.pbf`, bytes);
+    await pace();
   }
   await phoneFiles.write(STAMP_PATH, strToU8(stamp));
 }
