@@ -26,7 +26,8 @@ async function startRecording() {
   return { ...running, walk };
 }
 
-async function stopRecording({ app, press }) {
+async function stopRecording({ app, after, press }) {
+  await after(() => app.tools.open({ kind: 'record' }));
   await press('Stop');
   expect(phone.gps.task).toBeNull();
   const [trail] = app.library.state.getState().trails.all();
