@@ -2,6 +2,7 @@ import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { FOOTER_HEIGHT } from '@/components/map/useMapFloor';
 import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
@@ -16,7 +17,7 @@ import { useTabBarHeight } from './useTabBarHeight';
 const SHOWN_MS = { plain: 3500, withAction: 10_000 };
 
 /** Clear of the tab bar or a screen's docked buttons, and on the map of the status strip too. */
-const CLEARANCE = { screen: 20, map: 108 };
+const CLEARANCE = { screen: 20, map: FOOTER_HEIGHT.withStrip };
 
 export function Notices() {
   const shown = useStore(useApp().notices.state);

@@ -7,6 +7,7 @@ import { BLANK_COLOR } from '@/lib/map/mapView';
 import { metersPerPoint } from '@/lib/map/viewport';
 import { MAP_GLYPHS, MAP_IMAGES } from './assets';
 import { offerPress, useScene } from './hooks';
+import { useMapFloor } from './useMapFloor';
 
 export const FINGER_POINTS = 24;
 
@@ -16,6 +17,7 @@ export function MapCanvas() {
   const scene = useScene();
   const move = useMapState((state) => state.move);
   const [initialCamera] = useState(() => map.state.getState().view);
+  const { footerTop } = useMapFloor();
   const dropFlag = useDropFlag();
 
   function press(at: LatLon) {
@@ -35,6 +37,7 @@ export function MapCanvas() {
         glyphs={MAP_GLYPHS}
         initialCamera={initialCamera}
         move={move}
+        footerTop={footerTop}
         onCameraChange={map.cameraChanged}
         onPress={press}
         onLongPress={dropFlag}

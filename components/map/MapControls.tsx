@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useApp, useMapState } from '@/components/app/context';
-import { useTabBarHeight } from '@/components/app/useTabBarHeight';
 import { StatusStrip } from '@/components/position/StatusStrip';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
@@ -15,23 +14,22 @@ import { CONTROL, MapButton } from './MapButton';
 import { MapFooter } from './MapFooter';
 import { MapHints } from './MapHints';
 import { SideButtons } from './SideButtons';
+import { useMapFloor } from './useMapFloor';
 
 const ROW = TARGET.button + SPACE.sm;
-const FOOTER = { alone: 36, withStrip: 104 };
 
 /** Everything that floats over the map. As a sheet rises, controls give way rather than overlap. */
 export function MapControls() {
   const { map, tools } = useApp();
   const top = useSafeAreaInsets().top + SPACE.md;
-  const tabBar = useTabBarHeight();
-  const covered = useMapState((state) => state.covered.bottom) || tabBar;
-  const room = useMapState((state) => state.view.height) - covered - top;
+  const { floor, footerTop } = useMapFloor();
+  const rows = Math.floor((useMapState((state) => state.view.height) - footerTop - top) / ROW);
   const open = useStore(tools.state, (stack) => stack[stack.length - 1]?.kind);
   useEffect(() => map.cover({ top: top + TARGET.button }), [map, top]);
-  if (open === 'menu' || open === 'search' || room < ROW + FOOTER.alone) return null;
+  if (open === 'menu' || open === 'search' || rows < 1) return null;
 
   return (
-    <View style={[LAYOUT.overlay, styles.frame, { top, bottom: covered }]}>
+    <View style={[LAYOUT.overlay, styles.frame, { top, bottom: floor }]}>
       <View style={styles.row}>
         <MapButton label="Menu" icon="menu" onPress={() => tools.push({ kind: 'menu' })} />
         <CompassPill />
@@ -50,9 +48,7 @@ export function MapControls() {
         <View style={styles.hints}>
           <MapHints quiet={open !== undefined} />
         </View>
-        <SideButtons
-          most={Math.floor((room - ROW - (open ? FOOTER.alone : FOOTER.withStrip)) / ROW)}
-        />
+        <SideButtons most={rows - 1} />
       </View>
       <MapFooter withBadge={open !== undefined} />
       {!open && <StatusStrip />}

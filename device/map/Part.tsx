@@ -61,7 +61,6 @@ export const Part = memo(function Part({ slot, part }: { slot: Slot; part: Scene
         tileSize={source.tileSize}
         minZoomLevel={source.minzoom}
         maxZoomLevel={source.maxzoom}
-        sourceBounds={source.bounds}
       >
         {layers}
       </RasterSource>

@@ -8,10 +8,6 @@ import { Part } from './Part';
 import { EMPTY_STYLE } from './style';
 import { useMapbox } from './useMapbox';
 
-/** Mapbox's terms ask for its logo and its info button. They stand just above the scale bar. */
-const LOGO_AT = { left: 12, bottom: 116 };
-const INFO_AT = { left: 100, bottom: 116 };
-
 const toLatLon = ([lon, lat]: number[]) => ({ lat, lon });
 
 export function PhoneMap(props: MapViewProps) {
@@ -32,8 +28,9 @@ export function PhoneMap(props: MapViewProps) {
       pitchEnabled={false}
       compassEnabled={false}
       scaleBarEnabled={false}
-      logoPosition={LOGO_AT}
-      attributionPosition={INFO_AT}
+      // Mapbox's terms ask for its logo and its info button.
+      logoPosition={{ left: 12, bottom: props.footerTop }}
+      attributionPosition={{ left: 100, bottom: props.footerTop }}
       onCameraChanged={cameraChanged}
       onPress={({ geometry }) => props.onPress(toLatLon(geometry.coordinates))}
       onLongPress={({ geometry }) => props.onLongPress(toLatLon(geometry.coordinates))}

@@ -25,6 +25,8 @@ export interface MapViewProps {
   initialCamera: Camera;
   /** Each new object is one move to make. */
   move: CameraMove | null;
+  /** How far up from the bottom the screen's own things reach. The view's own marks go above. */
+  footerTop: number;
   /** On every frame of a movement. `byUser` is true when a gesture causes it. */
   onCameraChange(camera: Camera, byUser: boolean): void;
   onPress(at: LatLon): void;

@@ -1,5 +1,4 @@
 import type { Feature, FeatureCollection, Geometry } from 'geojson';
-import type { Bbox } from '@/lib/geo/bbox';
 import { toLonLat, type LatLon, type LonLat } from '@/lib/geo/sphere';
 
 export interface RasterSource {
@@ -8,7 +7,6 @@ export interface RasterSource {
   tileSize: 256;
   minzoom: number;
   maxzoom: number;
-  bounds?: Bbox;
 }
 
 export interface ShapeSource {
@@ -31,7 +29,7 @@ export interface SceneLayer {
 /**
  * One subject's sources and layers, bottom layer first. A map view updates only the sources and
  * layers whose identity has changed. A raster source never changes under one id, and layers that
- * stay keep their order.
+ * stay keep their order. The phone draws up to 10 layers of a part.
  */
 export interface ScenePart {
   sources: Record<string, RasterSource | ShapeSource>;
