@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { createStore } from 'zustand/vanilla';
 import { createDownloads } from '@/lib/areas/downloads';
 import { createGrids } from '@/lib/elevation/grids';
 import { openFollower } from '@/lib/follow/follower';
@@ -7,6 +6,7 @@ import { toFix } from '@/lib/position/fix';
 import type { RawFix } from '@/lib/position/locationService';
 import { attendRecorder } from '@/lib/recording/attend';
 import { openRecorder } from '@/lib/recording/recorder';
+import { openPlannedStops } from '@/lib/routing/plan';
 import { openSavedValue } from '@/lib/storage/savedValue';
 import { createTransfer } from '@/lib/transfer/transfer';
 import { openCore } from './core';
@@ -16,9 +16,11 @@ import type { Services } from './services';
 export async function openApp(services: Services) {
   const core = await openCore(services);
   const grids = createGrids(core);
-  const [recorder, recentSearches] = await Promise.all([
+  const [recorder, recentSearches, target, plannedStops] = await Promise.all([
     openRecorder(core, grids),
     openSavedValue(core, 'recent searches', z.array(z.string()), []),
+    openSavedValue(core, 'destination', z.string().nullable(), null),
+    openPlannedStops(core),
   ]);
   const follower = await openFollower(core, recorder, grids);
   const context = { ...core, grids, downloads: createDownloads(core, grids) };
@@ -30,7 +32,8 @@ export async function openApp(services: Services) {
     follower,
     recentSearches,
     /** The id of the flag that Navigate leads to. */
-    target: createStore<string | null>(() => null),
+    target,
+    plannedStops,
     transfer: createTransfer(context),
 
     /** Resolves once the fixes are in the journal, after which the system may end the app. */

@@ -16,20 +16,31 @@ import { useTabBarHeight } from './useTabBarHeight';
 
 const SHOWN_MS = { plain: 3500, withAction: 10_000 };
 
-/** Clear of the tab bar or a screen's docked buttons, and on the map of the status strip too. */
-const CLEARANCE = { screen: 20, map: FOOTER_HEIGHT.withStrip };
+/** What a notice stands clear of, above the tab bar: the status strip, or a selection's buttons. */
+const CLEARANCE: Record<string, number> = {
+  '/': FOOTER_HEIGHT.withStrip,
+  '/flags': 76,
+  '/trails': 76,
+};
 
 export function Notices() {
   const shown = useStore(useApp().notices.state);
   const overSheet = useMapState(({ covered, view }) =>
     hidesMap(covered, view) ? 0 : covered.bottom,
   );
-  const onMap = usePathname() === '/';
-  const usual = useTabBarHeight() + (onMap ? CLEARANCE.map : CLEARANCE.screen);
+  const path = usePathname();
+  const onMap = path === '/';
+  const usual = useTabBarHeight() + (CLEARANCE[path] ?? SPACE.lg);
   return (
-    <View style={[styles.stack, { bottom: onMap && overSheet ? overSheet + SPACE.sm : usual }]}>
+    <View
+      style={[
+        styles.stack,
+        onMap && styles.besideButtons,
+        { bottom: onMap && overSheet ? overSheet + SPACE.sm : usual },
+      ]}
+    >
       {shown.slice(-3).map((notice) => (
-        <Toast key={notice.text} notice={notice} />
+        <Toast key={notice.id} notice={notice} />
       ))}
     </View>
   );
@@ -96,6 +107,7 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     pointerEvents: 'box-none',
   },
+  besideButtons: { marginRight: TARGET.button + SPACE.sm },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -69,7 +69,7 @@ function Storage() {
         {
           icon: 'checkmark-circle-outline',
           label: 'Ready offline',
-          value: `${ready.length} of ${areas.size}`,
+          value: areas.size > 0 ? `${ready.length} of ${areas.size}` : 'None',
         },
         {
           icon: 'albums-outline',

@@ -77,7 +77,10 @@ export function DownloadSheet({
     bytes > (freeBytes ?? Infinity) && 'This may not fit in the free space on this phone.',
     !online && "You're offline. It will start when there is a connection.",
     !shapes.every(bringsItems) && 'An area this large comes without flags and trails.',
+    shapes.some(({ bbox, strip }) => !strip && (bbox[0] === -180 || bbox[2] === 180)) &&
+      'An area ends at 180°. Download the other side as a second one.',
   ].find(Boolean);
+
   async function download() {
     const adding = downloads.add(numbered(shapes, name.trim(), source));
     if (!(await notices.attempt("Couldn't start the download", adding))) return;

@@ -4,11 +4,15 @@ import { useApp, useLibrary, useMapState } from '@/components/app/context';
 import { MapHandle } from '@/components/map/MapHandle';
 import { useTool } from '@/components/map/MapSheet';
 import type { MaxZoom } from '@/lib/areas/area';
-import { CORNERS, firstFrame, groundUnder, withCornerAt, type Frame } from '@/lib/areas/frame';
+import { CORNERS, frameWithin, groundUnder, withCornerAt, type Frame } from '@/lib/areas/frame';
 import { centerOf } from '@/lib/geo/bbox';
+import { hidesMap } from '@/lib/map/framing';
 import { fromScreen, toScreen } from '@/lib/map/viewport';
 import { FLOATING_SHADOW, MAP_COLORS } from '@/lib/theme/tokens';
 import { DownloadSheet } from './DownloadSheet';
+
+/** Once the sheet has had this long to find its height, only the user moves the map. */
+const SETTLE_MS = 300;
 
 /** A rectangle that stays on the screen while the map moves under it, and can be reshaped. */
 export function DownloadTool() {
@@ -20,26 +24,17 @@ export function DownloadTool() {
   const [maxZoom, setMaxZoom] = useState<MaxZoom>(15);
   const [dragged, setDragged] = useState<Frame>();
 
-  // The frame is fitted above the sheet as it opens. Raising it, or the keyboard, changes nothing.
-  const [room, setRoom] = useState(covered);
+  // The frame gives way as the sheet grows, but not back again, or a warning could come and go.
+  const [room, setRoom] = useState({ ...covered, bottom: 0 });
+  if (onTop && covered.bottom > room.bottom && !hidesMap(covered, view)) setRoom(covered);
+  const sheetIsUp = room.bottom > 0;
+  useEffect(() => map.keepInView(true), [map]);
   useEffect(() => {
-    map.keepInView(true);
-    let settling: ReturnType<typeof setTimeout> | undefined;
-    const stop = map.state.subscribe((state) => {
-      setRoom(state.covered);
-      if (state.covered.bottom > 0) settling ??= setTimeout(settle, 300);
-    });
-    function settle() {
-      stop();
-      map.hold();
-    }
-    return () => {
-      clearTimeout(settling);
-      stop();
-    };
-  }, [map]);
+    const settling = sheetIsUp ? setTimeout(map.hold, SETTLE_MS) : undefined;
+    return () => clearTimeout(settling);
+  }, [map, sheetIsUp]);
 
-  const frame = useMemo(() => dragged ?? firstFrame(view, room), [dragged, view, room]);
+  const frame = useMemo(() => frameWithin(view, room, dragged), [dragged, view, room]);
   const shapes = useMemo(
     () => [{ bbox: groundUnder(view, frame), maxZoom, strip: null }],
     [view, frame, maxZoom],

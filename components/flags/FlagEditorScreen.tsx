@@ -9,8 +9,7 @@ import { ConfirmDiscard } from '@/components/ui/Dialog';
 import { Field } from '@/components/ui/Field';
 import { goBack, Page, Screen } from '@/components/ui/Screen';
 import { nextFlagName, type Flag } from '@/lib/flags/flag';
-import { elevationText, readElevation } from '@/lib/flags/flagForm';
-import { distanceM } from '@/lib/geo/sphere';
+import { elevationAfterMove, elevationText, readElevation } from '@/lib/flags/flagForm';
 import { isInUs } from '@/lib/geo/usExtent';
 import { newItem } from '@/lib/items/item';
 import { removeItems } from '@/lib/items/removeItems';
@@ -21,9 +20,6 @@ import { SHORT_UNIT, toFeet, toMeters } from '@/lib/units/format';
 import { MissingFlag } from './MissingFlag';
 import { PositionFields } from './PositionFields';
 import { usePositionForm } from './usePositionForm';
-
-/** Moved farther than this, the elevation that a new flag was given is some other place's. */
-const SAME_GROUND_M = 30;
 
 /** `?id=` edits a flag; `?lat=&lon=` makes one, perhaps with a `name` and an `ele` in meters. */
 export function FlagEditorScreen() {
@@ -88,10 +84,12 @@ function FlagEditor({ flag, isNew }: { flag: Flag; isNew: boolean }) {
 
   async function save(then: (saved: Flag) => void) {
     setChecked(true);
+    position.check();
     if (!at || errors.name || typeof elevationM === 'string') return;
-    const moved = isNew && distanceM(at, flag) > SAME_GROUND_M;
-    const keptFt = moved ? toFeet((await app.grids.heightsAt([at]))[0]) : flag.elevationFt;
-    const elevationFt = elevationM === undefined ? keptFt : toFeet(elevationM);
+    const elevationFt =
+      elevationM === undefined
+        ? await elevationAfterMove(app.grids, flag, at, isNew)
+        : toFeet(elevationM);
     const next = {
       ...flag,
       ...at,
@@ -152,7 +150,7 @@ function FlagEditor({ flag, isNew }: { flag: Flag; isNew: boolean }) {
           error={checked ? errors.name : undefined}
           selectTextOnFocus={isNew}
         />
-        <PositionFields form={position} errors={checked ? position.errors : {}} />
+        <PositionFields form={position} />
         <Field
           label={`Elevation (${SHORT_UNIT[units].name})`}
           value={form.elevation}

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { Choice, optionsOf } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';
 import { LAYOUT } from '@/components/ui/theme';
-import type { PositionErrors } from '@/lib/flags/flagForm';
 import type { PositionForm } from './usePositionForm';
 
 const HEMISPHERES = [
@@ -10,14 +9,14 @@ const HEMISPHERES = [
   { value: true, label: 'Southern' },
 ];
 
-export function PositionFields({ form, errors }: { form: PositionForm; errors: PositionErrors }) {
+export function PositionFields({ form }: { form: PositionForm }) {
   const field = (name: 'lat' | 'lon' | 'zone' | 'easting' | 'northing', label: string) => (
     <View style={LAYOUT.fill}>
       <Field
         label={label}
         value={form.text[name]}
         onChange={(text) => form.change(name, text)}
-        error={errors[name]}
+        error={form.errors[name]}
         keyboardType={
           name === 'easting' || name === 'northing' ? 'decimal-pad' : 'numbers-and-punctuation'
         }

@@ -5,6 +5,7 @@ import { readAngle } from '@/lib/coordinates/readAngle';
 import {
   positionText,
   readPosition,
+  type PositionErrors,
   type PositionMode,
   type PositionText,
 } from '@/lib/flags/flagForm';
@@ -22,8 +23,11 @@ export function usePositionForm(initial: LatLon) {
   );
   const [exact, setExact] = useState(() => shownAs({ lat: initial.lat, lon: initial.lon }));
   const [text, setText] = useState(exact.text);
+  const [checked, setChecked] = useState(false);
   const untouched = JSON.stringify(text) === JSON.stringify(exact.text);
-  const { at, errors } = untouched ? { at: exact.at, errors: {} } : readPosition(mode, text);
+  const { at, errors } = untouched
+    ? { at: exact.at, errors: {} as PositionErrors }
+    : readPosition(mode, text);
 
   function fillFrom(place: LatLon) {
     const next = shownAs(place);
@@ -36,10 +40,14 @@ export function usePositionForm(initial: LatLon) {
     text,
     /** Undefined while there are errors. */
     at,
-    errors,
+    /** Errors show once the user has tried to go on, and not while the first try is being typed. */
+    errors: checked ? errors : {},
+    check: () => setChecked(true),
 
     switchTo(next: PositionMode) {
-      fillFrom(at ?? exact.at);
+      setChecked(!at);
+      if (!at) return;
+      fillFrom(at);
       setMode(next);
     },
 

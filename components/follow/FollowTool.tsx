@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useApp, useLibrary, usePosition, useSetting } from '@/components/app/context';
 import { Coverage, useGaps } from '@/components/areas/Coverage';
 import { useScenePart } from '@/components/map/hooks';
-import { MapSheet } from '@/components/map/MapSheet';
+import { MapSheet, useTool } from '@/components/map/MapSheet';
 import { Arrow } from '@/components/navigate/Arrow';
 import { Daylight } from '@/components/position/Daylight';
 import { FixWarning } from '@/components/position/LocationState';
@@ -22,16 +22,17 @@ import { bearingDeg } from '@/lib/geo/sphere';
 import { WALKING_ZOOM } from '@/lib/map/mapControl';
 import { beeline } from '@/lib/position/positionScene';
 import { modeOf, travelMs } from '@/lib/routing/travel';
-import { CORNER, MAP_COLORS, SPACE } from '@/lib/theme/tokens';
+import { CORNER, MAP_COLORS, PALETTES, SPACE } from '@/lib/theme/tokens';
 import { formatClimb } from '@/lib/trails/profile';
 import { typeOf } from '@/lib/types/itemType';
 import { compassPoint, formatDistance, formatDuration } from '@/lib/units/format';
 
 const AT_THE_END_M = 15;
-const wayBackPart = beeline('way-back');
+const RECORD_LABELS = { idle: 'Record too', recording: 'Recording', paused: 'Recording paused' };
+const wayBackPart = beeline('way-back', PALETTES.light.danger);
 
 export function FollowTool() {
-  const { follower, map, position, recordsInBackground, services, tools } = useApp();
+  const { follower, map, position, recorder, recordsInBackground, services, tools } = useApp();
   const units = useSetting('units');
   const types = useLibrary('types');
   const trails = useLibrary('trails');
@@ -43,15 +44,18 @@ export function FollowTool() {
   );
   const trail = goal && !goal.backtrackFrom ? trails.get(goal.trailId) : undefined;
   const name = trail?.name ?? 'Backtrack';
+  const { onTop } = useTool();
+  const recorderStatus = useStore(recorder.state, ({ status }) => status);
   const gaps = useGaps(course);
 
   useEffect(() => services.system.holdAwake(), [services]);
   useEffect(() => position.watchFix(), [position]);
   useEffect(() => {
+    if (!course || !onTop) return;
     const { fix } = position.state.getState();
-    if (course && fix) map.follow(fix, WALKING_ZOOM + 1);
-    else if (course) map.show({ bbox: boundsOf(course.track.points) });
-  }, [course, map, position]);
+    if (fix) map.follow(fix, Math.max(map.state.getState().view.zoom, WALKING_ZOOM + 1));
+    else map.show({ bbox: boundsOf(course.track.points) });
+  }, [course, onTop, map, position]);
   useCourseLine(
     course,
     trail ? typeOf(types, 'trail', trail.typeId).colour : MAP_COLORS.accent,
@@ -105,13 +109,12 @@ export function FollowTool() {
       }
       actions={
         <>
-          {!alertsInPocket && (
-            <Button
-              label="Record too"
-              icon="radio-button-on-outline"
-              onPress={() => tools.push({ kind: 'record' })}
-            />
-          )}
+          <Button
+            label={RECORD_LABELS[recorderStatus]}
+            kind={recorderStatus === 'idle' ? 'plain' : 'danger'}
+            icon={recorderStatus === 'paused' ? 'pause' : 'radio-button-on-outline'}
+            onPress={() => tools.push({ kind: 'record' })}
+          />
           <Button kind="primary" label="End" onPress={follower.stop} />
         </>
       }

@@ -56,8 +56,8 @@ export function ItemList({ kind, empty }: { kind: ItemKind; empty: ReactNode }) 
   const applied = useDeferredValue(filter);
   const { shown, counts, total } = useMemo(() => filtered(inOrder, applied), [inOrder, applied]);
   const chosen = useMemo(
-    () => (selected ? shown.filter(({ id }) => selected.has(id)) : []),
-    [shown, selected],
+    () => (selected ? inOrder.filter(({ id }) => selected.has(id)) : []),
+    [inOrder, selected],
   );
 
   const open = useCallback((item: Listed) => goToMap(detailOf(item)), [goToMap]);
@@ -68,7 +68,7 @@ export function ItemList({ kind, empty }: { kind: ItemKind; empty: ReactNode }) 
     });
   }, []);
 
-  const allChosen = chosen.length > 0 && chosen.length === shown.length;
+  const allChosen = chosen.length > 0 && shown.every(({ id }) => selected?.has(id));
   return (
     <Screen
       tab
@@ -79,7 +79,9 @@ export function ItemList({ kind, empty }: { kind: ItemKind; empty: ReactNode }) 
           <>
             <HeaderButton
               label={allChosen ? 'None' : 'Select all'}
-              onPress={() => setSelected(new Set(allChosen ? [] : shown.map(({ id }) => id)))}
+              onPress={() =>
+                setSelected(new Set(allChosen ? [] : [...chosen, ...shown].map(({ id }) => id)))
+              }
             />
             <HeaderButton label="Done" onPress={stopSelecting} />
           </>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp, useHost, useMapState } from '@/components/app/context';
 import { useDropFlag } from '@/components/flags/useDropFlag';
-import type { LatLon } from '@/lib/geo/sphere';
+import { wrap180, type LatLon } from '@/lib/geo/sphere';
 import { BLANK_COLOR } from '@/lib/map/mapView';
 import { metersPerPoint } from '@/lib/map/viewport';
 import { MAP_GLYPHS, MAP_IMAGES } from './assets';
@@ -20,7 +20,8 @@ export function MapCanvas() {
   const { footerTop } = useMapFloor();
   const dropFlag = useDropFlag();
 
-  function press(at: LatLon) {
+  function press({ lat, lon }: LatLon) {
+    const at = { lat, lon: wrap180(lon) };
     if (!offerPress(at, FINGER_POINTS * metersPerPoint(map.state.getState().view))) tools.putAway();
   }
 

@@ -23,19 +23,21 @@ export function MapHandle({ label, at, onDrag, onDrop, children }: Props) {
   const { x, y } = toScreen(view, at);
   // From the finger to the handle's middle, so that it does not jump when taken hold of.
   const [grip] = useState({ x: 0, y: 0 });
+  function follow({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }) {
+    const now = map.state.getState().view;
+    onDrag(
+      fromScreen(now, { x: absoluteX + grip.x, y: absoluteY + grip.y }),
+      FINGER_POINTS * metersPerPoint(now),
+    );
+  }
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(1)
     .onBegin(({ absoluteX, absoluteY }) =>
       Object.assign(grip, { x: x - absoluteX, y: y - absoluteY }),
     )
-    .onUpdate(({ absoluteX, absoluteY }) => {
-      const now = map.state.getState().view;
-      onDrag(
-        fromScreen(now, { x: absoluteX + grip.x, y: absoluteY + grip.y }),
-        FINGER_POINTS * metersPerPoint(now),
-      );
-    })
+    .onStart(follow)
+    .onUpdate(follow)
     .onFinalize(() => onDrop?.());
 
   return (

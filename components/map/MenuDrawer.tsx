@@ -8,7 +8,7 @@ import { useBackButton } from '@/components/app/hooks';
 import { Rows } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import { SheetTitle } from '@/components/ui/Sheet';
+import { SheetTitle } from '@/components/ui/SheetTitle';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/components/ui/theme';

@@ -13,7 +13,7 @@ import { PlaceSheet } from '@/components/search/PlaceSheet';
 import { SearchSheet } from '@/components/search/SearchSheet';
 import { TrailEditor } from '@/components/trails/TrailEditor';
 import { TrailSheet } from '@/components/trails/TrailSheet';
-import type { Tool } from '@/lib/map/tools';
+import { keyOf, type Tool } from '@/lib/map/tools';
 import { LayersSheet } from './LayersSheet';
 import { ToolContext } from './MapSheet';
 import { MenuDrawer } from './MenuDrawer';
@@ -21,7 +21,7 @@ import { MenuDrawer } from './MenuDrawer';
 export function ToolSheets() {
   const stack = useStore(useApp().tools.state);
   return stack.map((tool, index) => (
-    <OpenTool key={tool.kind} tool={tool} onTop={index === stack.length - 1} />
+    <OpenTool key={keyOf(tool)} tool={tool} onTop={index === stack.length - 1} />
   ));
 }
 
@@ -59,7 +59,7 @@ function ToolView({ tool }: { tool: Tool }) {
     case 'strip':
       return trail && <StripTool trail={trail} />;
     case 'editTrail':
-      return trail && <TrailEditor key={trail.id} trail={trail} isNew={tool.isNew} />;
+      return trail && <TrailEditor trail={trail} isNew={tool.isNew} />;
     case 'follow':
       return <FollowTool />;
     case 'record':

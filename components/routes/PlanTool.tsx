@@ -19,14 +19,14 @@ import { hintFor, StopsOnMap, UndoOrRemove, useLegsCourse, useStops } from './us
 const MODES = optionsOf<TravelMode>({ foot: 'On foot', bike: 'By bike', boat: 'By boat' });
 
 export function PlanTool() {
-  const { library, notices, tools } = useApp();
+  const { library, notices, plannedStops, tools } = useApp();
   const { close } = useTool();
   const units = useSetting('units');
   const [mode, setMode] = useState<TravelMode>('foot');
   const [ownTrails, setOwnTrails] = useState(false);
   const [straight, setStraight] = useState(false);
   const [closing, setClosing] = useState(false);
-  const editor = useStops();
+  const editor = useStops(plannedStops);
   const { places, legs, router, failure } = useRoutedLegs(editor.stops, mode, ownTrails);
   const { value: course, fresh } = useLegsCourse(legs);
   const { lengthM = 0, gainM = 0 } = course?.figures ?? {};

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useMemo, useReducer, useState } from 'react';
+import type { StoreApi } from 'zustand';
 import { useApp, useSetting } from '@/components/app/context';
 import { useLoaded } from '@/components/app/hooks';
 import { useMapPress, useScenePart } from '@/components/map/hooks';
@@ -13,9 +14,13 @@ import { editStops, MOST_STOPS, NO_STOPS, type StopEdit } from '@/lib/routing/st
 import { buildCourse } from '@/lib/trails/course';
 
 /** The points of Measure or of a plan: their history, and the one chosen to be moved or removed. */
-export function useStops() {
+export function useStops(saved?: StoreApi<readonly Stop[]>) {
   const { map, notices } = useApp();
-  const [history, dispatch] = useReducer(editStops, NO_STOPS);
+  const [history, dispatch] = useReducer(editStops, {
+    ...NO_STOPS,
+    stops: saved?.getState() ?? [],
+  });
+  useEffect(() => saved?.setState(history.stops, true), [saved, history.stops]);
   const [chosen, choose] = useState<number | null>(null);
   const [dragged, drag] = useState<Stop | null>(null);
   const stops = useMemo(

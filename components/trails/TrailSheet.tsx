@@ -23,6 +23,7 @@ import { modeOf, travelMs } from '@/lib/routing/travel';
 import { buildCourse } from '@/lib/trails/course';
 import { formatClimb } from '@/lib/trails/profile';
 import { reverseTrail } from '@/lib/trails/reverse';
+import { sketchBounds } from '@/lib/trails/sketch';
 import type { Trail } from '@/lib/trails/trail';
 import { formatDistance, formatDuration, formatHeight } from '@/lib/units/format';
 import { ProbeOnChart, ProbeOnMap } from './TrailProbe';
@@ -51,11 +52,11 @@ export function TrailSheet({ trail, tappedAt }: { trail: Trail; tappedAt?: LatLo
   const { value: course, failure } = useCourse(trail);
   const gaps = useGaps(course);
   const [probe] = useState(() => createStore(() => 0));
-  const [bbox] = useState(trail.bbox);
+  const [bbox] = useState(() => sketchBounds(trail.sketch));
   const inUs = reachesUs(bbox);
   const straightM = useMemo(() => (course ? straightMeters(course.track) : 0), [course]);
   useCourseLine(course, type.colour, 1);
-  useEffect(() => (inUs && onTop ? map.show({ bbox }) : undefined), [map, bbox, inUs, onTop]);
+  useEffect(() => (inUs ? map.show({ bbox }) : undefined), [map, bbox, inUs]);
   useEffect(
     () => course && tappedAt && probe.setState(course.alongAt(tappedAt, 1), true),
     [course, tappedAt, probe],

@@ -1,16 +1,23 @@
-import { useRef } from 'react';
+import { useId, useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { CORNER, SPACE, TARGET } from '@/lib/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { usePalette, type Tone } from './theme';
+import { LAYOUT, usePalette, type Tone } from './theme';
 
 const KINDS = {
   primary: { ground: 'accentFill', tone: 'onAccent' },
   plain: { ground: 'inset', tone: 'ink' },
   danger: { ground: 'dangerWash', tone: 'danger' },
 } as const;
+
+const DOUBLE_TAP_MS = 350;
+
+/** The button just pressed. The second half of a double tap must not press what takes its place. */
+const useJustPressed = create<string | null>(() => null);
+let forgetting: ReturnType<typeof setTimeout>;
 
 interface Props {
   label: string;
@@ -27,9 +34,14 @@ export function Button({ label, onPress, icon, kind = 'plain', disabled, compact
   const { ground, tone } = KINDS[kind];
   const backgroundColor = usePalette()[ground];
   const busy = useRef(false);
+  const id = useId() + label;
+  const shielded = useJustPressed((pressed) => pressed !== null && pressed !== id);
 
   function press() {
     if (busy.current) return;
+    useJustPressed.setState(id, true);
+    clearTimeout(forgetting);
+    forgetting = setTimeout(() => useJustPressed.setState(null, true), DOUBLE_TAP_MS);
     const result = onPress();
     if (!(result instanceof Promise)) return;
     busy.current = true;
@@ -41,7 +53,12 @@ export function Button({ label, onPress, icon, kind = 'plain', disabled, compact
       aria-label={label}
       disabled={disabled}
       onPress={press}
-      style={[styles.button, !compact && styles.wide, { backgroundColor }]}
+      style={[
+        styles.button,
+        !compact && styles.wide,
+        shielded && LAYOUT.untouchable,
+        { backgroundColor },
+      ]}
     >
       {icon && <Icon name={icon} tone={tone} />}
       {!compact && (

@@ -7,7 +7,7 @@ import { CORNER, SPACE } from '@/lib/theme/tokens';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Button } from './Button';
 import { Dock } from './Dock';
-import { SheetTitle } from './Sheet';
+import { SheetTitle } from './SheetTitle';
 import { Text } from './Text';
 import { LAYOUT, usePalette } from './theme';
 

@@ -1,65 +1,42 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, SPACE } from '@/lib/theme/tokens';
 import { AboveKeyboard } from './AboveKeyboard';
-import { IconButton } from './Button';
 import { Dock } from './Dock';
+import { SheetTitle, type SheetTitleProps } from './SheetTitle';
 import { Tappable } from './Tappable';
-import { Note, Text } from './Text';
 import { LAYOUT, usePalette } from './theme';
 
-const STOPS = ['peek', 'half', 'full'] as const;
-export type SheetStop = (typeof STOPS)[number];
-
+const STOPS = { peek: 0, half: 1, full: 2 };
 const ANIMATION = { duration: 220 };
 
-export interface SheetProps {
-  title: string;
-  subtitle?: string;
-  leading?: ReactNode;
+export interface SheetProps extends SheetTitleProps {
   /** Stays under the title at every stop, and does not scroll. */
   pinned?: ReactNode;
   children?: ReactNode;
   actions?: ReactNode;
-  opensAt?: SheetStop;
+  opensAt?: keyof typeof STOPS;
   /** The half stop fits the content, up to this share of the screen. */
   halfShare?: number;
-  onClose(): void;
   /** Is told how much of the screen's bottom the sheet covers. */
   onCover?(height: number): void;
 }
 
 function useHeight() {
   const [height, setHeight] = useState(0);
-  return [
-    height,
-    (event: LayoutChangeEvent) => setHeight(Math.ceil(event.nativeEvent.layout.height) || height),
-  ] as const;
+  // A screen that is hidden behind another measures nothing.
+  const measure = ({ nativeEvent }: LayoutChangeEvent) =>
+    setHeight(Math.ceil(nativeEvent.layout.height) || height);
+  return [height, measure] as const;
 }
 
-export function SheetTitle({
-  title,
-  subtitle,
-  leading,
-  onClose,
-}: Pick<SheetProps, 'title' | 'subtitle' | 'leading' | 'onClose'>) {
-  return (
-    <View style={styles.titleRow}>
-      {leading}
-      <View style={LAYOUT.fill}>
-        <Text role="heading" variant="title" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? <Note numberOfLines={2}>{subtitle}</Note> : null}
-      </View>
-      <IconButton icon="close" label="Close" onPress={onClose} />
-    </View>
-  );
-}
+// The library mounts a new handle whenever it is given a new component, so this one never changes.
+const HeaderContext = createContext<ReactNode>(null);
+const Header = () => use(HeaderContext);
 
-/** A sheet with three stops, over a dock of actions. It rides above the keyboard. */
+/** A sheet with three stops, over a dock of actions. Its content scrolls at any of them. */
 export function Sheet({
   pinned,
   children,
@@ -75,7 +52,7 @@ export function Sheet({
   const [header, measureHeader] = useHeight();
   const [content, measureContent] = useHeight();
   const [dock, measureDock] = useHeight();
-  const [index, setIndex] = useState(STOPS.indexOf(opensAt));
+  const [index, setIndex] = useState(STOPS[opensAt]);
 
   const heights = useMemo(() => {
     const full = Math.max(room - top - SPACE.sm, 3);
@@ -85,9 +62,8 @@ export function Sheet({
   }, [room, header, content, dock, top, halfShare]);
 
   useEffect(() => {
-    // Only at its full height does a sheet scroll, which brings the field above the keyboard.
-    const shown = Keyboard.addListener('keyboardDidShow', () => setIndex(STOPS.indexOf('full')));
-    const hidden = Keyboard.addListener('keyboardDidHide', () => setIndex(STOPS.indexOf(opensAt)));
+    const shown = Keyboard.addListener('keyboardDidShow', () => setIndex(STOPS.full));
+    const hidden = Keyboard.addListener('keyboardDidHide', () => setIndex(STOPS[opensAt]));
     return () => [shown, hidden].forEach((subscription) => subscription.remove());
   }, [opensAt]);
 
@@ -96,42 +72,52 @@ export function Sheet({
     if (covered > 0) onCover?.(covered);
   }, [covered, onCover]);
 
+  const contentRoom = Math.max(0, heights[Math.max(index, STOPS.half)] - header);
+  const scrolls = content > contentRoom;
+  const headerView = (
+    <View onLayout={measureHeader}>
+      <Tappable
+        aria-label={index === STOPS.full ? 'Lower sheet' : 'Raise sheet'}
+        hitSlop={14}
+        onPress={() => setIndex((index + 1) % heights.length)}
+        style={styles.grip}
+      >
+        <View style={[styles.grabber, { backgroundColor: palette.softInk }]} />
+      </Tappable>
+      <SheetTitle {...heading} />
+      {pinned && <View style={styles.pinned}>{pinned}</View>}
+    </View>
+  );
+
   return (
     <AboveKeyboard role="region" aria-label={`${heading.title} sheet`} style={LAYOUT.overlay}>
       <View style={styles.room} onLayout={measureRoom}>
-        <BottomSheet
-          index={index}
-          snapPoints={heights}
-          onChange={(next) => next >= 0 && setIndex(next)}
-          enableDynamicSizing={false}
-          animationConfigs={ANIMATION}
-          activeOffsetY={[-8, 8]}
-          failOffsetX={[-12, 12]}
-          handleComponent={null}
-          backgroundComponent={null}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          style={[styles.sheet, { backgroundColor: palette.page }]}
-        >
-          <View onLayout={measureHeader}>
-            <Tappable
-              aria-label={index === 2 ? 'Lower sheet' : 'Raise sheet'}
-              hitSlop={14}
-              onPress={() => setIndex((index + 1) % STOPS.length)}
-              style={styles.grip}
-            >
-              <View style={[styles.grabber, { backgroundColor: palette.softInk }]} />
-            </Tappable>
-            <SheetTitle {...heading} />
-            {pinned && <View style={styles.pinned}>{pinned}</View>}
-          </View>
-          <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-            <View onLayout={measureContent} style={styles.content}>
-              {children}
+        <HeaderContext value={headerView}>
+          <BottomSheet
+            index={index}
+            snapPoints={heights}
+            onChange={(next) => next >= 0 && setIndex(next)}
+            enableDynamicSizing={false}
+            enableContentPanningGesture={false}
+            animationConfigs={ANIMATION}
+            activeOffsetY={[-8, 8]}
+            failOffsetX={[-12, 12]}
+            handleComponent={Header}
+            backgroundComponent={null}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            style={[styles.sheet, { backgroundColor: palette.page }]}
+          >
+            <View style={{ height: contentRoom }}>
+              <ScrollView tabIndex={0} scrollEnabled={scrolls} keyboardShouldPersistTaps="handled">
+                <View onLayout={measureContent} style={styles.content}>
+                  {children}
+                </View>
+              </ScrollView>
             </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+          </BottomSheet>
+        </HeaderContext>
       </View>
       <View onLayout={measureDock}>
         <Dock>{actions}</Dock>
@@ -154,14 +140,6 @@ const styles = StyleSheet.create({
     paddingBottom: 2,
   },
   grabber: { width: 40, height: 4, borderRadius: 2, opacity: 0.35 },
-  titleRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    paddingLeft: SPACE.lg,
-    paddingRight: SPACE.sm,
-    paddingBottom: 6,
-  },
   pinned: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
   content: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: 10 },
 });

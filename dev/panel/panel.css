@@ -72,3 +72,9 @@
     position: static;
   }
 }
+
+/* A browser would scroll a sheet's frame to reach a focused field while the sheet slides in. */
+#root [role='region'] > div > div,
+#root div:has(> [role='region']) {
+  overflow: clip !important;
+}

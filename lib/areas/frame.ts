@@ -17,10 +17,17 @@ export const CORNERS = [
   { name: 'Southwest', x: 'left', y: 'bottom' },
 ] as const;
 
-export function firstFrame({ width, height }: Size, covered: Covered): Frame {
-  const top = covered.top + MARGIN - EDGE;
-  const bottom = Math.max(height - covered.bottom - MARGIN - EDGE, top + SMALLEST);
-  return { left: MARGIN, right: width - MARGIN, top, bottom };
+/** The frame that the user has dragged, or else one that fills the view, kept above the sheet. */
+export function frameWithin({ width, height }: Size, covered: Covered, dragged?: Frame): Frame {
+  const floor = height - covered.bottom - EDGE;
+  const frame = dragged ?? {
+    left: MARGIN,
+    right: width - MARGIN,
+    top: covered.top + MARGIN - EDGE,
+    bottom: floor - MARGIN,
+  };
+  const bottom = Math.min(frame.bottom, floor);
+  return { ...frame, top: Math.min(frame.top, bottom - SMALLEST), bottom };
 }
 
 /** A corner stays on the uncovered map, and never crosses the opposite one. */

@@ -2,9 +2,11 @@ import { printAngle } from '@/lib/coordinates/print';
 import { missingMinus } from '@/lib/coordinates/read';
 import { readAngle } from '@/lib/coordinates/readAngle';
 import { fitsBand, fromUtm, hasUtm, toUtm, utmProblems } from '@/lib/coordinates/utm';
-import type { LatLon } from '@/lib/geo/sphere';
+import type { Heights } from '@/lib/elevation/grids';
+import { distanceM, type LatLon } from '@/lib/geo/sphere';
 import type { CoordFormat, Units } from '@/lib/settings/settings';
-import { formatHeight, SHORT_UNIT } from '@/lib/units/format';
+import { formatHeight, SHORT_UNIT, toFeet } from '@/lib/units/format';
+import type { Flag } from './flag';
 
 export type PositionMode = 'degrees' | 'utm';
 
@@ -67,6 +69,18 @@ function readGrid(text: PositionText): { at?: LatLon; errors: PositionErrors } {
 
 export const readPosition = (mode: PositionMode, text: PositionText) =>
   mode === 'utm' ? readGrid(text) : readDegrees(text);
+
+const SAME_GROUND_M = 30;
+
+/**
+ * A flag's elevation in feet at its new place: the downloaded grid's. Without one, an elevation
+ * that the app filled in is dropped, and one that may be the user's own is kept.
+ */
+export async function elevationAfterMove(grids: Heights, flag: Flag, to: LatLon, isNew: boolean) {
+  if (distanceM(flag, to) <= SAME_GROUND_M) return flag.elevationFt;
+  const [groundM] = await grids.heightsAt([to]);
+  return toFeet(groundM) ?? (isNew || flag.origin === 'download' ? null : flag.elevationFt);
+}
 
 const LOWEST_M = -500;
 const HIGHEST_M = 9000;

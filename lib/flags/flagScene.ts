@@ -17,7 +17,7 @@ const discLayers = (source: string, scale: number): SceneLayer[] => [
     paint: {
       'circle-color': ['get', 'colour'],
       'circle-radius': ['case', ['has', 'glyph'], 11 * scale, 14],
-      'circle-stroke-color': MAP_COLORS.halo,
+      'circle-stroke-color': ['case', ['has', 'glyph'], MAP_COLORS.halo, MAP_COLORS.accent],
       'circle-stroke-width': 2 * scale,
     },
   },
@@ -64,7 +64,7 @@ const FLAG_LAYERS: SceneLayer[] = [
       'text-allow-overlap': true,
       'text-padding': 8,
     },
-    paint: { 'text-color': MAP_COLORS.onControl },
+    paint: { 'text-color': MAP_COLORS.control },
   },
 ];
 
@@ -74,7 +74,7 @@ export function flagsPart(markers: readonly Marker[], types: Table<ItemType>): S
       const { length } = marker.flags;
       if (length > 1) {
         const count = length < 1000 ? String(length) : `${Math.round(length / 1000)}k`;
-        return pointFeature(marker, { colour: MAP_COLORS.control, count });
+        return pointFeature(marker, { colour: MAP_COLORS.halo, count });
       }
       const [{ name, typeId }] = marker.flags;
       return pointFeature(marker, {

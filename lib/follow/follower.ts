@@ -55,7 +55,10 @@ export async function openFollower(core: Core, recorder: Recorder, grids: Height
     const offTrail = alerted.getState()
       ? offM > BACK_ON_TRAIL_M
       : offM - (fix.accuracyM ?? 0) > OFF_TRAIL_M;
-    if (offTrail && !alerted.getState()) services.system.vibrate();
+    if (offTrail && !alerted.getState()) {
+      services.system.vibrate();
+      tools.push({ kind: 'follow' });
+    }
     alerted.setState(offTrail, true);
     const left = course.leftFrom(alongM, direction);
     state.setState({

@@ -50,7 +50,8 @@ export function createTracker({ line }: Course, oneWay = false) {
 
   return function locate(at: LatLon) {
     const nearest = line.nearest(at) as Pass;
-    const passes = nearest.offM > FAR_M ? [nearest] : line.passesWithin(at, nearest.offM + SLACK_M);
+    const nearby = nearest.offM > FAR_M ? [] : line.passesWithin(at, nearest.offM + SLACK_M);
+    const passes = nearby.length > 0 ? nearby : [nearest];
     const movedM = weighedAt ? distanceM(weighedAt, at) : 0;
     const next = passes
       .flatMap(({ position, offM }) =>

@@ -1,4 +1,4 @@
-import { METERS_PER_DEGREE, RADIANS, type LatLon } from './sphere';
+import { METERS_PER_DEGREE, RADIANS, wrap180, type LatLon } from './sphere';
 
 /** Where a line comes closest to a point. */
 export interface Pass extends LatLon {
@@ -15,12 +15,12 @@ export function closestOnLine(
   to: LatLon,
 ): Pass {
   const squeeze = Math.cos(to.lat * RADIANS);
-  let x = (xy[2 * first] - to.lon) * squeeze;
+  let x = wrap180(xy[2 * first] - to.lon) * squeeze;
   let y = xy[2 * first + 1] - to.lat;
   let [bestX, bestY, position] = [x, y, first];
   let least = x * x + y * y;
   for (let at = first; at < last; at++) {
-    const dx = (xy[2 * at + 2] - to.lon) * squeeze - x;
+    const dx = wrap180(xy[2 * at + 2] - xy[2 * at]) * squeeze;
     const dy = xy[2 * at + 3] - to.lat - y;
     const ideal = -(x * dx + y * dy) / (dx * dx + dy * dy);
     if (ideal > 0) {
@@ -38,5 +38,5 @@ export function closestOnLine(
     y += dy;
   }
   const offM = Math.sqrt(least) * METERS_PER_DEGREE;
-  return { lat: to.lat + bestY, lon: to.lon + bestX / squeeze, position, offM };
+  return { lat: to.lat + bestY, lon: wrap180(to.lon + bestX / squeeze), position, offM };
 }

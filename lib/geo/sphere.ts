@@ -22,6 +22,14 @@ export const wrap360 = (degrees: number) => ((degrees % 360) + 360) % 360;
 export const wrap180 = (degrees: number) =>
   degrees >= -180 && degrees <= 180 ? degrees : wrap360(degrees + 180) - 180;
 
+/** A line that crosses 180° with its longitudes running on past it, and not round the globe. */
+export function unwrapped(line: LonLat[]): LonLat[] {
+  const [start] = line[0];
+  return Math.abs(start) < 160
+    ? line
+    : line.map(([lon, lat]) => [start + wrap180(lon - start), lat]);
+}
+
 /** By the haversine formula. */
 export function distanceM(a: LatLon, b: LatLon): number {
   const north = sin(((b.lat - a.lat) * RADIANS) / 2);

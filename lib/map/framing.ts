@@ -13,14 +13,20 @@ export interface Covered {
 /** A point, at a zoom or at the present one, or a box to fit. */
 export type Subject = { at: LatLon; zoom?: number; northUp?: boolean } | { bbox: Bbox };
 
+/** With no sheet, a box keeps clear of a bar under the controls, and of the strip and the tabs. */
+const WITHOUT_SHEET = { top: 56, bottom: 200 };
 const MARGIN = 24;
-const SIDE_MARGIN = 68;
+const SIDE_MARGIN = 80;
 const CLOSEST_FIT = 15;
 
 export const hidesMap = (covered: Covered, view: Viewport) => covered.bottom > view.height * 0.8;
 
 /** The camera that puts `subject` in the middle of the map's uncovered part. */
-export function frame(view: Viewport, covered: Covered, subject: Subject): Camera {
+export function frame(view: Viewport, bySheet: Covered, subject: Subject): Camera {
+  const bare = 'bbox' in subject && bySheet.bottom === 0;
+  const covered = bare
+    ? { top: bySheet.top + WITHOUT_SHEET.top, bottom: WITHOUT_SHEET.bottom }
+    : bySheet;
   const { at, zoom, bearing } =
     'bbox' in subject
       ? fit(view, covered, subject.bbox)
@@ -40,7 +46,7 @@ export function frame(view: Viewport, covered: Covered, subject: Subject): Camer
 
 function fit(view: Viewport, covered: Covered, [west, south, east, north]: Bbox) {
   const width = view.width - 2 * SIDE_MARGIN;
-  const height = view.height - covered.top - Math.max(covered.bottom, covered.top) - 2 * MARGIN;
+  const height = view.height - covered.top - covered.bottom - 2 * MARGIN;
   const scale = Math.min(
     Math.max(width, 80) / (mercatorX(east) - mercatorX(west)),
     Math.max(height, 80) / (mercatorY(south) - mercatorY(north)),

@@ -1,5 +1,5 @@
 import type { Feature, FeatureCollection, Geometry } from 'geojson';
-import { toLonLat, type LatLon, type LonLat } from '@/lib/geo/sphere';
+import { toLonLat, unwrapped, type LatLon, type LonLat } from '@/lib/geo/sphere';
 
 export interface RasterSource {
   type: 'raster';
@@ -51,9 +51,9 @@ export const SLOTS = [
   'target',
   'flags',
   'pin',
-  'route',
   'probe',
   'position',
+  'route',
 ] as const;
 export type Slot = (typeof SLOTS)[number];
 
@@ -87,6 +87,6 @@ export const pointFeature = (at: LatLon, properties?: Properties) =>
 /** The phone's map rejects a whole source over one line with fewer than two positions. */
 export const lineFeature = (line: LonLat[], properties?: Properties) =>
   feature(
-    { type: 'LineString', coordinates: line.length === 1 ? [line[0], line[0]] : line },
+    { type: 'LineString', coordinates: line.length === 1 ? [line[0], line[0]] : unwrapped(line) },
     properties,
   );

@@ -25,6 +25,11 @@ const WORK_IN_HAND: ToolKind[] = [
   'record',
 ];
 
+/** One tool of a kind is open at a time, except that each trail's editor keeps what was typed. */
+export const keyOf = (tool: Tool) => (tool.kind === 'editTrail' ? tool.trailId : tool.kind);
+
+const replaces = (tool: Tool, other: Tool) => keyOf(tool) === keyOf(other);
+
 /** The open tools, topmost last. Those underneath keep their state, with their sheets hidden. */
 export function createTools(library: Library) {
   const state = createStore<readonly Tool[]>(() => []);
@@ -50,10 +55,11 @@ export function createTools(library: Library) {
   return {
     state,
     /** Opens on top, in place of whatever was only being looked at. */
-    open: (tool: Tool) => keep((other) => isWork(other) && other.kind !== tool.kind, tool),
+    open: (tool: Tool) => keep((other) => isWork(other) && !replaces(tool, other), tool),
     /** Opens on top of everything, so that closing it returns there. */
-    push: (tool: Tool) => keep((other) => other.kind !== tool.kind, tool),
-    close: (kind: ToolKind) => keep((tool) => tool.kind !== kind),
+    push: (tool: Tool) => keep((other) => !replaces(tool, other), tool),
+    close: (kind: ToolKind) =>
+      keep((tool) => tool !== state.getState().findLast((each) => each.kind === kind)),
     closeAll: () => keep(() => false),
     /** At a tap on bare map: closes the topmost tool unless it holds work. */
     putAway: () => keep((tool) => isWork(tool) || tool !== state.getState().at(-1)),

@@ -1,12 +1,4 @@
-import {
-  destination,
-  distanceM,
-  bearingDeg,
-  toLonLat,
-  wrap180,
-  type LatLon,
-  type LonLat,
-} from '@/lib/geo/sphere';
+import { destination, distanceM, bearingDeg, toLonLat, type LatLon } from '@/lib/geo/sphere';
 import {
   feature,
   lineFeature,
@@ -77,7 +69,10 @@ export function positionPart(fix: Fix, stale: boolean, headingDeg: number | null
 const BEELINE_STEPS = 16;
 
 /** Gives the scene part for a dashed line straight from the user to a goal. */
-export function beeline(id: string): (from: LatLon, to: LatLon) => ScenePart {
+export function beeline(
+  id: string,
+  colour = MAP_COLORS.position,
+): (from: LatLon, to: LatLon) => ScenePart {
   const layers: SceneLayer[] = [
     {
       id: `${id}-halo`,
@@ -89,18 +84,15 @@ export function beeline(id: string): (from: LatLon, to: LatLon) => ScenePart {
       id,
       type: 'line',
       source: id,
-      paint: { 'line-color': MAP_COLORS.position, 'line-width': 3, 'line-dasharray': [2, 1.5] },
+      paint: { 'line-color': colour, 'line-width': 3, 'line-dasharray': [2, 1.5] },
     },
   ];
   return (from, to) => {
-    const line = Array.from({ length: BEELINE_STEPS + 1 }, (_, step): LonLat => {
-      const { lat, lon } = destination(
-        from,
-        bearingDeg(from, to),
-        (distanceM(from, to) * step) / BEELINE_STEPS,
-      );
-      return [from.lon + wrap180(lon - from.lon), lat];
-    });
+    const line = Array.from({ length: BEELINE_STEPS + 1 }, (_, step) =>
+      toLonLat(
+        destination(from, bearingDeg(from, to), (distanceM(from, to) * step) / BEELINE_STEPS),
+      ),
+    );
     return { sources: { [id]: shapeSource([lineFeature(line)]) }, layers };
   };
 }

@@ -4,6 +4,7 @@ export interface Notice {
   text: string;
   /** A failure stays until it is dismissed; any other notice leaves by itself. */
   failure?: boolean;
+  /** A notice with an action, such as Undo, is not pushed out by a later one. */
   action?: { label: string; run(): void };
 }
 
@@ -11,11 +12,14 @@ export const causeOf = (error: unknown) => (error instanceof Error ? error.messa
 
 /** The short messages that appear over whichever screen is open. */
 export function createNotices() {
-  const state = createStore<readonly Notice[]>(() => []);
+  const state = createStore<readonly (Notice & { id: number })[]>(() => []);
+  let count = 0;
 
   function show(notice: Notice) {
-    const kept = state.getState().filter((old) => old.failure && old.text !== notice.text);
-    state.setState([...kept, notice], true);
+    const kept = state
+      .getState()
+      .filter((old) => old.action ?? (old.failure && old.text !== notice.text));
+    state.setState([...kept, { ...notice, id: count++ }], true);
   }
 
   /** Shows "`what`. `cause`", as in "Couldn't save the flag. Not enough storage". */

@@ -52,6 +52,8 @@ export class LineIndex {
         alongM.push((lengthM += distanceM(line[at - 1], line[at])));
       }
       const box = boundsOf(line.slice(first, last + 1));
+      // A stretch across 180° lies outside its own corners.
+      if (box[2] - box[0] > 180) [box[0], box[2]] = [-180, 180];
       if (this.stretches.push({ first: start + first, last: start + last, box }) % 64 === 0)
         await this.pace();
     }
@@ -137,9 +139,10 @@ export class LineIndex {
 
   /** Undefined only when there are no lines. */
   nearest(to: LatLon): Pass | undefined {
-    const closestOf = (stretches: Stretch[]) =>
+    const closestOf = (stretches: Stretch[], ...known: Pass[]) =>
       stretches
         .map(({ first, last }) => closestOnLine(this.xy, first, last, to))
+        .concat(known)
         .reduce((best, pass) => (pass.offM < best.offM ? pass : best));
     if (this.trees.length === 0) return undefined;
     // The trees measure in degrees, so their nearest only bounds the search.
@@ -149,6 +152,6 @@ export class LineIndex {
           this.stretches[number * STRETCHES_PER_TREE + tree.neighbors(to.lon, to.lat, 1)[0]],
       ),
     );
-    return closestOf(this.stretchesIn(padded(boundsOf([to]), rough.offM + 1)));
+    return closestOf(this.stretchesIn(padded(boundsOf([to]), rough.offM + 1)), rough);
   }
 }

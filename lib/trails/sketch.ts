@@ -1,7 +1,8 @@
 import simplify from 'simplify-js';
 import { z } from 'zod';
+import { boundsOf } from '@/lib/geo/bbox';
 import { closestOnLine } from '@/lib/geo/closestOnLine';
-import { METERS_PER_DEGREE, type LatLon, type LonLat } from '@/lib/geo/sphere';
+import { METERS_PER_DEGREE, toLatLon, unwrapped, type LatLon, type LonLat } from '@/lib/geo/sphere';
 import { createPacer, type Pace } from '@/lib/system/pacer';
 import { segmentsOf, type Track } from './track';
 
@@ -102,6 +103,10 @@ export function sketchStrokes({ lines }: Sketch, apartM = 0): Stroke[] {
     return { straight, line };
   });
 }
+
+/** The box to show a trail in. Unlike its stored one, it may run past 180°. */
+export const sketchBounds = (sketch: Sketch) =>
+  boundsOf(unwrapped(sketchStrokes(sketch).flatMap(({ line }) => line)).map(toLatLon));
 
 export const nearestOnSketch = ({ lines }: Sketch, to: LatLon): LatLon =>
   lines

@@ -100,10 +100,51 @@ test('the editor never moves a flag by itself, takes pasted coordinates, and los
   await expect.poll(() => phone.rows('flags')).toMatchObject([{ name: 'Ford', lat, lon }]);
 
   await phone.press('Edit');
+  await phone.field('Longitude').fill('105.2');
+  await phone.choose('UTM');
+  await phone.sees(/That point is in Asia/);
   await phone.field('Latitude').fill('N 39° 44.994 W 105° 00.000');
   await expect(phone.field('Longitude')).toHaveValue('-105.000000');
   await phone.press('Delete', 'Undo');
   await expect.poll(() => phone.rows('flags')).toMatchObject([{ name: 'Ford', lat, lon }]);
+});
+
+test('a double tap never presses the button that takes the first one’s place', async ({
+  phone,
+}) => {
+  await phone.press('Record');
+  await phone.settle();
+  const { x, y, width } = await phone.button('Start').boundingBox();
+  const second = await phone.page.evaluate(
+    (at) =>
+      new Promise((resolve) => {
+        const under = () => document.elementFromPoint(...at).closest('button');
+        const observer = new MutationObserver(
+          () => document.querySelector('[aria-label=Pause]') && resolve(under()?.ariaLabel),
+        );
+        observer.observe(document.body, { subtree: true, childList: true });
+        under().click();
+      }),
+    [x + width / 2, y + 24],
+  );
+  expect(second).toBeUndefined();
+  await phone.press('Pause');
+  await phone.sees('Recording paused');
+});
+
+test('a selection outlasts the filter, and each Undo outlasts later notices', async ({ phone }) => {
+  await phone.importFile(TRIP_GPX);
+  await phone.tab('Flags');
+  await phone.press('Select');
+  for (const name of ['001', 'Tom & Ü']) {
+    await phone.field('Filter flags').fill(name);
+    await phone.role('checkbox', name).click();
+  }
+  await phone.sees('2 selected');
+  await phone.press('Delete', 'Erase text', 'Select', 'Select all', 'Delete');
+  await phone.sees('No flags yet');
+  await phone.press('Undo', 'Undo');
+  await expect.poll(() => phone.rows('flags')).toHaveLength(3);
 });
 
 test('types can be made, given to a selection, hidden and deleted', async ({ phone }) => {

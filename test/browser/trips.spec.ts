@@ -23,6 +23,8 @@ test('a backpacking weekend: search, download, then offline plan, record, get lo
   await phone.press('Menu', 'Plan a route');
   for (const meters of [0, 2800, 5600]) await phone.tapAt(walkerAt(meters, 0));
   await phone.press('Close the loop');
+  await phone.settle();
+  await phone.open();
   await expect.poll(() => phone.figure('Distance')).toBe('6.03 mi');
   await phone.press('Save');
   await phone.field('Name').fill('Big loop');
@@ -153,9 +155,9 @@ test('what comes with a download works offline, and only what was edited outlive
   await phone.press('Close');
 
   await phone.tab('Downloads');
-  for (const left of [1, 0]) {
+  for (const left of ['1 of 1', 'None']) {
     await phone.press('Delete', 'Delete area');
-    await expect(phone.role('group', `Ready offline: ${left} of ${left}`)).toBeVisible();
+    await expect(phone.role('group', `Ready offline: ${left}`)).toBeVisible();
   }
   expect([await phone.rows('flags'), await phone.rows('trails')]).toMatchObject([
     [{ name: 'Thistle Peak', notes: 'Lunch here' }],

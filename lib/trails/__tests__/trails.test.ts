@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { closestOnLine } from '@/lib/geo/closestOnLine';
 import { distanceM } from '@/lib/geo/sphere';
+import { lineFeature } from '@/lib/map/scene';
 import { addTrail, near, pathThrough, trackOf, wander } from '@/test/builders';
 import { seededRandom } from '@/test/random';
 import { startPhone } from '@/test/standIns/phone';
@@ -8,6 +9,7 @@ import { buildCourse } from '../course';
 import { createTrailDrawer, trailNear } from '../drawnTrails';
 import { formatClimb, profileOf } from '../profile';
 import { reversedTrack } from '../reverse';
+import { sketchBounds, sketchStrokes } from '../sketch';
 import { summarizeTrack } from '../summary';
 
 const withHeights = (heights, fromM = 0) =>
@@ -85,6 +87,24 @@ test('the climb of a trail that is partly without elevations is given as a least
       ].map(climbOf),
     ),
   ).toEqual(['30 m', '≥ 30 m', '—']);
+});
+
+test('a trail across 180° is drawn, framed and measured the short way', async () => {
+  const track = trackOf([
+    { lat: 52, lon: 179.75 },
+    { lat: 52, lon: -179.75 },
+  ]);
+  const { sketch } = await summarizeTrack(track);
+  expect(lineFeature(sketchStrokes(sketch)[0].line).geometry.coordinates).toEqual([
+    [179.75, 52],
+    [180.25, 52],
+  ]);
+  expect(sketchBounds(sketch)).toEqual([179.75, 52, 180.25, 52]);
+  const { line } = await buildCourse(track);
+  expect(line.nearest({ lat: 52.001, lon: -179.9 })).toMatchObject({
+    lon: expect.closeTo(-179.9),
+    offM: expect.closeTo(111.19, 1),
+  });
 });
 
 test('reversing keeps segments and straight legs where they are on the ground', () => {
