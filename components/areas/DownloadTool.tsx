@@ -48,6 +48,7 @@ export function DownloadTool() {
   return (
     <>
       {onTop &&
+        sheetIsUp &&
         CORNERS.map((corner) => (
           <MapHandle
             key={corner.name}

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useApp, useLibrary, useMapState, useSetting } from '@/components/app/context';
 import { useMapPress, useScenePart } from '@/components/map/hooks';
 import { flagsPart } from '@/lib/flags/flagScene';
@@ -12,10 +12,11 @@ const ONE_SPOT_M = 12;
 
 export function FlagMarkers() {
   const { map, tools } = useApp();
-  const flags = useLibrary('flags');
+  // Thousands of flags are sorted into markers after the tap that changed them has been answered.
+  const flags = useDeferredValue(useLibrary('flags'));
   const types = useLibrary('types');
   const hidden = useSetting('hiddenTypeIds');
-  const surroundings = useMapState((state) => state.surroundings);
+  const surroundings = useDeferredValue(useMapState((state) => state.surroundings));
   const markers = useMemo(
     () => markersFor(flags.all(), hidden, surroundings),
     [flags, hidden, surroundings],

@@ -1,7 +1,6 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useApp, useMapState } from '@/components/app/context';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useMapState } from '@/components/app/context';
 import type { LatLon } from '@/lib/geo/sphere';
 import { fromScreen, metersPerPoint, toScreen } from '@/lib/map/viewport';
 import { TARGET } from '@/lib/theme/tokens';
@@ -18,40 +17,35 @@ interface Props {
 
 /** A point on the ground that can be dragged. */
 export function MapHandle({ label, at, onDrag, onDrop, children }: Props) {
-  const { map } = useApp();
   const view = useMapState((state) => state.view);
   const { x, y } = toScreen(view, at);
   // From the finger to the handle's middle, so that it does not jump when taken hold of.
-  const [grip] = useState({ x: 0, y: 0 });
-  function follow({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }) {
-    const now = map.state.getState().view;
-    onDrag(
-      fromScreen(now, { x: absoluteX + grip.x, y: absoluteY + grip.y }),
-      FINGER_POINTS * metersPerPoint(now),
-    );
+  const grip = useRef({ x: 0, y: 0 });
+
+  function takeHold({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
+    grip.current = { x: x - pageX, y: y - pageY };
   }
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(1)
-    .onBegin(({ absoluteX, absoluteY }) =>
-      Object.assign(grip, { x: x - absoluteX, y: y - absoluteY }),
-    )
-    .onStart(follow)
-    .onUpdate(follow)
-    .onFinalize(() => onDrop?.());
+
+  function follow({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
+    const to = fromScreen(view, { x: pageX + grip.current.x, y: pageY + grip.current.y });
+    onDrag(to, FINGER_POINTS * metersPerPoint(view));
+  }
 
   return (
-    <GestureDetector gesture={drag}>
-      <View
-        accessible
-        role="img"
-        aria-label={label}
-        collapsable={false}
-        style={[styles.handle, { left: x, top: y }]}
-      >
-        {children}
-      </View>
-    </GestureDetector>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.handle, { left: x, top: y }]}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={takeHold}
+      onResponderMove={follow}
+      onResponderRelease={onDrop}
+      onResponderTerminate={onDrop}
+    >
+      {children}
+    </View>
   );
 }
 

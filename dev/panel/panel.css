@@ -78,3 +78,8 @@
 #root div:has(> [role='region']) {
   overflow: clip !important;
 }
+
+/* As on a phone, dragging selects no text but that which is marked selectable. */
+#root {
+  user-select: none;
+}

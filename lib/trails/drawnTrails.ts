@@ -4,6 +4,7 @@ import type { LatLon } from '@/lib/geo/sphere';
 import type { Surroundings } from '@/lib/map/mapControl';
 import { metersPerPoint } from '@/lib/map/viewport';
 import type { Library } from '@/lib/storage/library';
+import { wait } from '@/lib/system/attempts';
 import { createPacer } from '@/lib/system/pacer';
 import { FINEST_M, sketchStrokes, strokesOf, type Stroke } from './sketch';
 import type { Trail } from './trail';
@@ -39,6 +40,8 @@ export function createTrailDrawer(library: Library) {
     signal: AbortSignal,
     show: (drawn: DrawnTrail[]) => void,
   ) {
+    // Whatever moved the map gets its frame first.
+    await wait(0, signal);
     const pace = createPacer();
     const drawn: DrawnTrail[] = [];
     const rough: DrawnTrail[] = [];
