@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useApp } from '@/components/app/context';
 import { useGoToMap } from '@/components/map/hooks';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { Button, DeleteButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Confirm, OverAll } from '@/components/ui/Dialog';
@@ -125,13 +125,7 @@ export const AreaCard = memo(function AreaCard({ area }: { area: MapArea }) {
                 />
               )
             )}
-            <Button
-              compact
-              kind="danger"
-              label="Delete"
-              icon="trash-outline"
-              onPress={() => setDialog('delete')}
-            />
+            <DeleteButton onPress={() => setDialog('delete')} />
           </View>
           <View style={LAYOUT.wrap}>
             <Chip label="Rename" icon="create-outline" onPress={() => setDialog('rename')} />

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { useApp, useLibrary, useSetting } from '@/components/app/context';
 import { TypePicker } from '@/components/types/TypePicker';
-import { Button } from '@/components/ui/Button';
+import { Button, DeleteButton } from '@/components/ui/Button';
 import { ConfirmDiscard } from '@/components/ui/Dialog';
 import { Field } from '@/components/ui/Field';
 import { goBack, Page, Screen } from '@/components/ui/Screen';
@@ -126,11 +126,7 @@ function FlagEditor({ flag, isNew }: { flag: Flag; isNew: boolean }) {
       actions={
         <>
           {!isNew && (
-            <Button
-              compact
-              kind="danger"
-              label="Delete"
-              icon="trash-outline"
+            <DeleteButton
               onPress={async () =>
                 (await removeItems(app, [flag])) && setLeaving({ leave: goBack })
               }

@@ -1,5 +1,5 @@
 import { useApp } from '@/components/app/context';
-import { Button } from '@/components/ui/Button';
+import { Button, DeleteButton } from '@/components/ui/Button';
 import type { Listed } from '@/lib/items/listing';
 import { removeItems } from '@/lib/items/removeItems';
 
@@ -16,13 +16,7 @@ export function ItemActions({ item, onEdit }: { item: Listed; onEdit(): void }) 
   const app = useApp();
   return (
     <>
-      <Button
-        compact
-        kind="danger"
-        label="Delete"
-        icon="trash-outline"
-        onPress={() => removeItems(app, [item])}
-      />
+      <DeleteButton onPress={() => removeItems(app, [item])} />
       <Button
         compact
         label="Email"

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useApp } from '@/components/app/context';
 import { TypePicker } from '@/components/types/TypePicker';
-import { Button } from '@/components/ui/Button';
+import { Button, DeleteButton } from '@/components/ui/Button';
 import { Dialog, OverAll } from '@/components/ui/Dialog';
 import type { Listed } from '@/lib/items/listing';
 import { removeItems } from '@/lib/items/removeItems';
@@ -31,11 +31,7 @@ export function SelectionActions({ kind, items, onDone }: Props) {
 
   return (
     <>
-      <Button
-        compact
-        kind="danger"
-        label="Delete"
-        icon="trash-outline"
+      <DeleteButton
         disabled={disabled}
         onPress={async () => (await removeItems(app, items)) && onDone()}
       />

@@ -42,7 +42,7 @@ export function useStops(saved?: StoreApi<readonly Stop[]>) {
   return { stops, chosen, dragged, choose, drag, edit, canUndo: history.earlier.length > 0 };
 }
 
-export type Stops = ReturnType<typeof useStops>;
+type Stops = ReturnType<typeof useStops>;
 
 /** The legs as one course, with heights from the downloaded grids. */
 export function useLegsCourse(legs: readonly Leg[]) {

@@ -70,6 +70,10 @@ export function Button({ label, onPress, icon, kind = 'plain', disabled, compact
   );
 }
 
+export const DeleteButton = (props: Pick<Props, 'onPress' | 'disabled'>) => (
+  <Button compact kind="danger" label="Delete" icon="trash-outline" {...props} />
+);
+
 export function IconButton(props: { icon: IconName; label: string; onPress(): void; tone?: Tone }) {
   return (
     <Tappable aria-label={props.label} onPress={props.onPress} style={styles.bare}>

@@ -4,7 +4,7 @@ import { Tappable } from './Tappable';
 import { Note, Text } from './Text';
 import { LAYOUT, usePalette } from './theme';
 
-export interface Option<T> {
+interface Option<T> {
   value: T;
   label: string;
   /** What a screen reader says, where the label alone is not enough. */

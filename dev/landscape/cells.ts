@@ -10,7 +10,7 @@ const STATIONS = 18;
 const LANES = 17;
 const LANE_M = 55;
 
-export interface SampleTrail {
+interface SampleTrail {
   id: string;
   name: string;
   bike: boolean;

@@ -11,7 +11,7 @@ import { editIndex, tilesWhere } from './tileIndex';
 const CHECKPOINT_MS = 500;
 const CHECKPOINT_TILES = 256;
 
-export interface TilePass {
+interface TilePass {
   area: MapArea;
   signal: AbortSignal;
   /** Failed tries by tile path. It outlives a pause, so that a bad tile is given up in the end. */

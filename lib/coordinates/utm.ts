@@ -2,7 +2,7 @@ import proj4 from 'proj4';
 import { clamp } from '@/lib/geo/bbox';
 import { wrap360, type LatLon } from '@/lib/geo/sphere';
 
-export interface Utm {
+interface Utm {
   zone: number;
   southern: boolean;
   easting: number;

@@ -8,7 +8,7 @@ import type { LatLon } from '@/lib/geo/sphere';
  * A square of 256 × 256 heights, 2^level arc-seconds apart, counted from 180° W and the north
  * pole. Neighbors repeat each other's edge, so any point needs only one piece. Areas share them.
  */
-export interface Piece {
+interface Piece {
   level: number;
   column: number;
   row: number;

@@ -9,7 +9,7 @@ import type { Survey } from './survey';
 /** A trail's record lists its segments, and has to stay small enough to store. */
 const SEGMENTS_PER_TRAIL = 600;
 
-export interface JoinedTrail {
+interface JoinedTrail {
   name: string | null;
   typeId: string;
   survey: Survey;

@@ -18,7 +18,7 @@ const BACK_ON_TRAIL_M = 30;
 
 /** A trail or, with `backtrackFrom`, the first so many points of a recording, walked backward. */
 const goalSchema = z.object({ trailId: z.string(), backtrackFrom: z.int().optional() }).nullable();
-export type Goal = NonNullable<z.infer<typeof goalSchema>>;
+type Goal = NonNullable<z.infer<typeof goalSchema>>;
 
 export interface Progress {
   alongM: number;

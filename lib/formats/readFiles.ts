@@ -10,7 +10,7 @@ import { xmlText } from './xmlText';
 
 const XML_LIMIT_BYTES = 64 * 2 ** 20;
 
-export interface XmlFile {
+interface XmlFile {
   size: number;
   chunks(): Chunks;
 }

@@ -22,7 +22,7 @@ const CUT = new RegExp(`<([\\w.-]{1,40}:|)(${Object.keys(OPEN_BEFORE).join('|')}
 
 const parse = xmlParser(0, ['gpx.trk.trkseg.trkpt']);
 
-export interface Slice {
+interface Slice {
   root: XmlNode;
   /** How many of its first elements, one inside the other, carry on from the slice before. */
   continued: number;

@@ -6,7 +6,7 @@ export interface LatLon {
 /** A position in GeoJSON order. */
 export type LonLat = [lon: number, lat: number];
 
-export const EARTH_RADIUS_M = 6_371_000;
+const EARTH_RADIUS_M = 6_371_000;
 export const RADIANS = Math.PI / 180;
 export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 

@@ -169,5 +169,3 @@ export function createMapControl(lastCamera: StoreApi<Camera | null>, source: Ma
     },
   };
 }
-
-export type MapControl = ReturnType<typeof createMapControl>;

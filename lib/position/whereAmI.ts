@@ -25,7 +25,7 @@ export const RESCUE_FORMATS = ['dd', 'ddm', 'utm', 'usng'] as const;
 const REACH_M = 25_000;
 const AT_M = 20;
 
-export interface Reference extends LatLon {
+interface Reference extends LatLon {
   name: string;
   kind: 'flag' | 'trail';
 }

@@ -15,7 +15,7 @@ import { createSegmentMaker } from './segmentMaker';
 /** While nothing moves, the journal still notes this often that the app is alive. */
 const HEARTBEAT_MS = 30_000;
 
-export interface RecorderState {
+interface RecorderState {
   status: 'idle' | 'recording' | 'paused';
   /** It grows in place; `pointCount` says when. */
   recording: Recording | null;

@@ -5,11 +5,11 @@ import { createPacer } from '@/lib/system/pacer';
 import type { LineIndex, Stretch } from '@/lib/trails/lineIndex';
 
 /** Survey lines that should meet often miss by a few meters. */
-export const BRIDGE_M = 15;
+const BRIDGE_M = 15;
 const EDGE = 1e-9;
 
 /** A way from one position to another that is on no line: nothing at a crossing, or a bridge. */
-export type Link = [from: number, to: number, meters: number];
+type Link = [from: number, to: number, meters: number];
 
 function addCrossings(xy: number[], a: Stretch, b: Stretch, links: Link[]) {
   const [west, south, east, north] = b.box;

@@ -14,8 +14,11 @@ export async function buildNetwork(lines: LineIndex, signal: AbortSignal) {
   const pace = createPacer();
   const exits = new Map<number, [to: number, meters: number][]>();
   for (const [count, [a, b, meters]] of links.entries()) {
-    if (!exits.get(a)?.push([b, meters])) exits.set(a, [[b, meters]]);
-    if (!exits.get(b)?.push([a, meters])) exits.set(b, [[a, meters]]);
+    // Where two lines end together, the link is found as a crossing and from each end.
+    if (!exits.get(a)?.some(([to]) => to === b)) {
+      if (!exits.get(a)?.push([b, meters])) exits.set(a, [[b, meters]]);
+      if (!exits.get(b)?.push([a, meters])) exits.set(b, [[a, meters]]);
+    }
     if (count % 1024 === 0) await pace();
   }
   const positions = Float64Array.from(exits.keys()).sort();
@@ -55,6 +58,7 @@ export async function buildNetwork(lines: LineIndex, signal: AbortSignal) {
     // Offset by two, for the start and the goal.
     const bestM = new Float64Array(nodes.length + 2).fill(Infinity);
     const cameFrom = new Int32Array(nodes.length + 2);
+    const atLeastM = new Float64Array(nodes.length);
     const done = new Uint8Array(nodes.length);
     const queue = new FlatQueue<number>();
 
@@ -62,7 +66,8 @@ export async function buildNetwork(lines: LineIndex, signal: AbortSignal) {
       if (meters >= bestM[node + 2]) return;
       bestM[node + 2] = meters;
       cameFrom[node + 2] = previous;
-      queue.push(node, meters + (node === GOAL ? 0 : distanceM(nodes[node], target) * 0.999));
+      const leftM = node === GOAL ? 0 : (atLeastM[node] ||= distanceM(nodes[node], target) * 0.999);
+      queue.push(node, meters + leftM);
     }
 
     nodesBeside(from).forEach((meters, node) => reach(node, START, meters));
@@ -82,22 +87,24 @@ export async function buildNetwork(lines: LineIndex, signal: AbortSignal) {
       if (lastLegM !== undefined) reach(GOAL, at, soFarM + lastLegM);
     }
 
-    // Back from the goal, with every point between two nodes that were joined along their line.
     const way = [to];
     for (let node = GOAL; node !== START; node = cameFrom[node + 2]) {
       const previous = cameFrom[node + 2];
-      const [here, there] = [way[way.length - 1], previous === START ? from : positions[previous]];
-      const stepM = bestM[node + 2] - (previous === START ? 0 : bestM[previous + 2]);
-      const alongLine =
-        lines.lineAt(here) === lines.lineAt(there) &&
-        stepM + 1e-3 >= Math.abs(lines.metersAt(here) - lines.metersAt(there));
-      if (alongLine && there > here)
-        for (let at = Math.floor(here) + 1; at < there; at++) way.push(at);
-      if (alongLine && there < here)
-        for (let at = Math.ceil(here) - 1; at > there; at--) way.push(at);
-      way.push(there);
+      if (previous === START) extend(way, from, bestM[node + 2]);
+      else extend(way, positions[previous], bestM[node + 2] - bestM[previous + 2]);
     }
     return way.reverse();
+  }
+
+  /** Adds a position to a way, after the points in between unless it was reached over a link. */
+  function extend(way: number[], there: number, stepM: number) {
+    const here = way[way.length - 1];
+    const lineM = Math.abs(lines.metersAt(here) - lines.metersAt(there));
+    if (stepM + 1e-3 >= lineM && lines.lineAt(here) === lines.lineAt(there)) {
+      for (let at = Math.floor(here) + 1; at < there; at++) way.push(at);
+      for (let at = Math.ceil(here) - 1; at > there; at--) way.push(at);
+    }
+    way.push(there);
   }
 
   return { lines, shortestWay };

@@ -10,7 +10,7 @@ import { buildNetwork } from './network';
 import { straightLeg, type Leg, type Stop } from './route';
 import { suits, type TravelMode, type Use } from './travel';
 
-export interface RouterOptions {
+interface RouterOptions {
   mode: TravelMode;
   ownTrails: boolean;
   /** Only trails that reach into this box are read. */
@@ -105,5 +105,3 @@ export async function buildRouter(
     },
   };
 }
-
-export type Router = Awaited<ReturnType<typeof buildRouter>>;

@@ -2,7 +2,7 @@ import type { Stop } from './route';
 
 export const MOST_STOPS = 99;
 
-export interface StopHistory {
+interface StopHistory {
   stops: readonly Stop[];
   /** The stops before each edit, latest last. */
   earlier: readonly (readonly Stop[])[];

@@ -1,6 +1,6 @@
 import type { Survey } from '@/lib/features/survey';
 
-export const TRAVEL_MODES = ['foot', 'bike', 'boat'] as const;
+const TRAVEL_MODES = ['foot', 'bike', 'boat'] as const;
 export type TravelMode = (typeof TRAVEL_MODES)[number];
 
 export type Use = Pick<Survey[number], 'typeId' | 'foot' | 'bike'>;

@@ -8,7 +8,7 @@ import { rankPlaces } from './results';
 
 const TYPING_PAUSE_MS = 300;
 
-export interface Lookup {
+interface Lookup {
   status: 'idle' | 'searching' | 'answered' | 'unreachable';
   places: Place[];
 }

@@ -20,7 +20,7 @@ export interface LibraryState extends Tables {
   ready: boolean;
 }
 
-export interface TableDraft<T> {
+interface TableDraft<T> {
   /** Sees the edits made so far in this change. */
   get(id: string): T | undefined;
   put(row: T): void;

@@ -6,7 +6,7 @@ export interface Row {
   id: string;
 }
 
-export interface TableSpec<T extends Row> {
+interface TableSpec<T extends Row> {
   schema: z.ZodType<T>;
   rowsPerPage: number;
 }
@@ -28,7 +28,7 @@ export interface Page<T> {
   damaged: boolean;
 }
 
-export interface PageDraft<T> {
+interface PageDraft<T> {
   rows: T[];
   value: string;
 }

@@ -7,7 +7,7 @@ import { itemTypeSchema } from '@/lib/types/itemType';
 import { idField, timeField } from './fields';
 
 /** Left when the user deletes a downloaded flag, a downloaded segment or a default type. */
-export const deletionSchema = z.object({
+const deletionSchema = z.object({
   id: idField,
   deletedAt: timeField,
   /** The type that took in a deleted type's members. */

@@ -1,6 +1,6 @@
 // React Native's AbortSignal has neither `throwIfAborted` nor `reason`, which p-retry needs.
 
-export class CanceledError extends Error {
+class CanceledError extends Error {
   constructor() {
     super('Canceled');
   }
@@ -50,7 +50,7 @@ export function withDeadline<T>(
 }
 
 export const RETRIES = 3;
-export const FIRST_RETRY_MS = 400;
+const FIRST_RETRY_MS = 400;
 
 /** Tries again up to three times, waiting twice as long each time. */
 export async function withRetries<T>(

@@ -17,7 +17,7 @@ export class ServerBusyError extends Error {
   }
 }
 
-export interface TileJob {
+interface TileJob {
   source: MapSource;
   wanted: readonly Tile[];
   signal: AbortSignal;

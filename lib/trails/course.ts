@@ -8,7 +8,7 @@ import { segmentsOf, type Track } from './track';
 /** Grade is taken over this far each way, since one step's is mostly noise. */
 const GRADE_REACH_M = 40;
 
-export interface Spot extends LatLon {
+interface Spot extends LatLon {
   alongM: number;
   eleM: number | null;
   /** Rise over run, positive uphill. */

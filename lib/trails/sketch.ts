@@ -20,7 +20,7 @@ export const sketchSchema = z.object({
   /** Longitude and latitude in turn, in millionths of a degree, as steps from the pair before. */
   lines: z.array(z.object({ straight: z.boolean(), steps: z.custom<number[]>(Array.isArray) })),
 });
-export type Sketch = z.infer<typeof sketchSchema>;
+type Sketch = z.infer<typeof sketchSchema>;
 
 /** An unbroken stretch of a trail, drawn dashed when `straight`. */
 export interface Stroke {

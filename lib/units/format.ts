@@ -1,7 +1,7 @@
 import { wrap360 } from '@/lib/geo/sphere';
 import type { Units } from '@/lib/settings/settings';
 
-export const METERS_PER_FOOT = 0.3048;
+const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_MILE = 1609.344;
 
 export const toFeet = (meters: number | null) =>

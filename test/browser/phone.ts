@@ -108,10 +108,10 @@ export class Phone {
     await this.page.mouse.up();
   }
 
-  async drag(from, to) {
+  async drag(from, to, steps = 8) {
     await this.page.mouse.move(from.x, from.y);
     await this.page.mouse.down();
-    await this.page.mouse.move(to.x, to.y, { steps: 8 });
+    await this.page.mouse.move(to.x, to.y, { steps });
     // A finger that has come to rest does not fling the map.
     await this.page.waitForTimeout(200);
     await this.page.mouse.up();

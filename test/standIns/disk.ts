@@ -1,6 +1,6 @@
 import { StorageFullError } from '@/lib/storage/errors';
 
-export class Killed extends Error {}
+class Killed extends Error {}
 
 /**
  * A phone's storage in memory: files and key-value data that outlive any one run of the app.

@@ -6,7 +6,7 @@ import { createScriptedLocation } from './scriptedLocation';
 import { createTiles } from './tiles';
 
 /** Services over `disk`. Behind the network are tiles but nothing else, unless `overrides` says. */
-export function createServices(disk = createDisk(), overrides = {}) {
+function createServices(disk = createDisk(), overrides = {}) {
   const sent = [];
   const system = {
     ticks: 0,
