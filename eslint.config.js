@@ -60,6 +60,8 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{js,mjs}', '{test,bench}/**', '**/__tests__/**'],
-    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    languageOptions: { globals: { ...globals.node, ...globals.jest, ...globals.browser } },
+    // These are not type-checked.
+    rules: { 'no-undef': 'error' },
   },
 ]);

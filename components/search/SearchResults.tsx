@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useApp, useLibrary, useOnline, useSetting } from '@/components/app/context';
 import { Away, detailOf, ItemRow } from '@/components/items/ItemRow';
@@ -10,6 +10,7 @@ import { Loading, StateView } from '@/components/ui/StateView';
 import { printCoordinates } from '@/lib/coordinates/print';
 import { readCoordinates } from '@/lib/coordinates/read';
 import { isInUs } from '@/lib/geo/usExtent';
+import type { Listed } from '@/lib/items/listing';
 import type { Subject } from '@/lib/map/framing';
 import type { Tool } from '@/lib/map/tools';
 import { createPlaceLookup } from '@/lib/search/placeLookup';
@@ -52,14 +53,21 @@ export const SearchResults = memo(function SearchResults({ text }: { text: strin
     return lookup.cancel;
   }, [lookup, text, typed, from, online]);
 
-  function pick(what: Tool | Subject) {
-    recentSearches.setState(
-      (recent) => [...new Set([tidied(text), ...recent])].slice(0, RECENT_KEPT),
-      true,
-    );
-    tools.close('search');
-    goToMap(what);
-  }
+  // Through a ref, so that a row which stays from one key to the next is not drawn again.
+  const asked = useRef(text);
+  useEffect(() => void (asked.current = text), [text]);
+  const pick = useCallback(
+    (what: Tool | Subject) => {
+      recentSearches.setState(
+        (recent) => [...new Set([tidied(asked.current), ...recent])].slice(0, RECENT_KEPT),
+        true,
+      );
+      tools.close('search');
+      goToMap(what);
+    },
+    [recentSearches, tools, goToMap],
+  );
+  const pickItem = useCallback((item: Listed) => pick(detailOf(item)), [pick]);
 
   const placeRow = (place: Place) => (
     <Row
@@ -94,7 +102,7 @@ export const SearchResults = memo(function SearchResults({ text }: { text: strin
           <Heading>On this phone</Heading>
           <Rows>
             {own.items.map((item) => (
-              <ItemRow key={item.id} item={item} from={from} onPress={() => pick(detailOf(item))} />
+              <ItemRow key={item.id} item={item} from={from} onPress={pickItem} />
             ))}
             {own.areas.map(({ id, name, bbox }) => (
               <Row

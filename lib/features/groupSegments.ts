@@ -45,7 +45,7 @@ async function connected(segments: TrailSegment[], pace: Pace) {
   const endingAt = new Map<number, number[]>();
   for (const [index, segment] of segments.entries()) {
     for (const cell of endsOf(segment).map(cellOf)) {
-      for (const offset of AROUND) {
+      for (const offset of segment.name ? AROUND : [0]) {
         if (!endingAt.get(cell + offset)?.push(index)) endingAt.set(cell + offset, [index]);
       }
     }
