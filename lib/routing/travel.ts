@@ -1,7 +1,6 @@
 import type { Survey } from '@/lib/features/survey';
 
-const TRAVEL_MODES = ['foot', 'bike', 'boat'] as const;
-export type TravelMode = (typeof TRAVEL_MODES)[number];
+export type TravelMode = 'foot' | 'bike' | 'boat';
 
 export type Use = Pick<Survey[number], 'typeId' | 'foot' | 'bike'>;
 
