@@ -13,6 +13,8 @@ export function chromiumOptions() {
     args: [
       '--use-angle=swiftshader',
       '--enable-unsafe-swiftshader',
+      // Only the map needs the emulated GPU; the page is drawn much faster without it.
+      '--disable-gpu-compositing',
       '--disable-quic',
       // Nothing that runs here may reach beyond this machine.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',

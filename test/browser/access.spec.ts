@@ -21,6 +21,7 @@ for (const colorScheme of ['light', 'dark']) {
       await phone.page.waitForTimeout(400);
       const { violations } = await new AxeBuilder({ page: phone.page })
         .include('#root')
+        .options({ resultTypes: ['violations'] })
         .setLegacyMode()
         .analyze();
       const serious = violations.filter(
@@ -32,6 +33,7 @@ for (const colorScheme of ['light', 'dark']) {
     }
 
     await phone.open();
+    await phone.set({ gps: false });
     await audit('the map');
     await phone.download();
     for (const buttons of SHEETS) {
