@@ -16,6 +16,9 @@ test('a backpacking weekend: search, download, then offline plan, record, get lo
   await phone.field('Search places').fill('thistle pk');
   await phone.press('Thistle Peak', 'Save as flag', 'Save');
   await expect.poll(() => phone.rows('flags')).toMatchObject([{ name: 'Thistle Peak' }]);
+  // The editor leaves by the browser's history, which would undo a page load begun before it.
+  await phone.sees('Sample map');
+  await phone.settle();
   await phone.open(HOME_LOOP);
   await phone.download();
   await phone.goOffline();
